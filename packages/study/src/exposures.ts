@@ -1,0 +1,74 @@
+import type { Exposure, ProgressOf } from './records';
+import { isFading, strengthAt } from './strength';
+import { DAY_MS, timestamp } from './time';
+
+/** How long an exposure is recent, and how long a mistake in a tool is remembered. */
+export const RECENT_MS = 7 * DAY_MS;
+
+/** The `seen_at` of an item whose tool gives no time of study. It is never recent. */
+export const SEEN_AT_UNKNOWN = timestamp(0);
+
+export type ExposureFilter = 'all' | 'recent' | 'weak' | 'due';
+
+/** An exposure with what is true of it at one moment. */
+export interface RatedExposure {
+  exposure: Exposure;
+  missed: boolean;
+  fading: boolean;
+  recent: boolean;
+  due: boolean;
+}
+
+/** There is one exposure for each item and tool. */
+export function exposureKey({ tool, item_id }: Pick<Exposure, 'tool' | 'item_id'>): string {
+  return `${tool ?? 'manual'}:${item_id}`;
+}
+
+function dueSoonestThenSeenLast(
+  { exposure: a }: RatedExposure,
+  { exposure: b }: RatedExposure,
+): number {
+  if (a.due_at !== b.due_at) {
+    if (a.due_at === null) return 1;
+    return b.due_at === null || a.due_at < b.due_at ? -1 : 1;
+  }
+  if (a.seen_at !== b.seen_at) return a.seen_at > b.seen_at ? -1 : 1;
+  return a.item_id < b.item_id ? -1 : 1;
+}
+
+function tierOf({ missed, fading, recent }: RatedExposure): number {
+  if (missed) return 0;
+  if (fading) return 1;
+  return recent ? 2 : 3;
+}
+
+/** Missed lately, then fading, then seen in the last week, then the rest. None that is removed. */
+export function orderExposures(
+  exposures: readonly Exposure[],
+  progressOf: ProgressOf,
+  now: number,
+): RatedExposure[] {
+  const weekAgo = timestamp(now - RECENT_MS);
+  const tomorrow = timestamp(now + DAY_MS);
+  const tiers: RatedExposure[][] = [[], [], [], []];
+  for (const exposure of exposures) {
+    if (exposure.removed) continue;
+    const { source_status, wrong_at, seen_at, due_at, item_id } = exposure;
+    const rated = {
+      exposure,
+      missed: source_status === 'wrong_recent' && (wrong_at ?? seen_at) > weekAgo,
+      fading: isFading(strengthAt(progressOf(item_id), now)),
+      recent: seen_at > weekAgo,
+      due: due_at !== null && due_at <= tomorrow,
+    };
+    tiers[tierOf(rated)].push(rated);
+  }
+  return tiers.flatMap(tier => tier.sort(dueSoonestThenSeenLast));
+}
+
+export const EXPOSURE_FILTERS: Record<ExposureFilter, (rated: RatedExposure) => boolean> = {
+  all: () => true,
+  recent: ({ recent }) => recent,
+  weak: ({ missed, fading }) => missed || fading,
+  due: ({ due }) => due,
+};

@@ -1,0 +1,30 @@
+/** Which of two copies of a row to keep. Each rule gives back `ours` itself when nothing changes. */
+import type { ItemProgress, Session } from './records';
+import { stampAfter } from './time';
+
+export function laterOf<Row extends { updated_at: string }>(ours: Row, theirs: Row): Row {
+  return theirs.updated_at > ours.updated_at ? theirs : ours;
+}
+
+export function fullerSession(ours: Session, theirs: Session): Session {
+  if (theirs.results.length !== ours.results.length) {
+    return theirs.results.length > ours.results.length ? theirs : ours;
+  }
+  return theirs.finished_at && !ours.finished_at ? theirs : ours;
+}
+
+/**
+ * For two histories that never met: a first sign-in, or a backup. The row with more answers is
+ * kept, so tracing 行 once on a new tablet does not replace a year of it. It is stamped later than
+ * both, so that it also wins on every other device.
+ */
+export function betterPractised(
+  ours: ItemProgress,
+  theirs: ItemProgress,
+  now: number,
+): ItemProgress {
+  const lead = ours.correct + ours.wrong - (theirs.correct + theirs.wrong);
+  const later = laterOf(ours, theirs);
+  if (lead === 0) return later;
+  return { ...(lead > 0 ? ours : theirs), updated_at: stampAfter(later, now) };
+}
