@@ -1,0 +1,6 @@
+export type { Point, Stroke } from './geometry';
+export { judgeStroke } from './judge';
+export { modelOf, type Model } from './model';
+export type { Placement } from './placement';
+export { HINTS, type Reason, type Verdict } from './verdict';
+export * from './writing';
