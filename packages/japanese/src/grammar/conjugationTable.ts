@@ -1,0 +1,60 @@
+import { writeEndings } from './inflect';
+import { stemOf, type WordClass } from './wordClasses';
+
+export interface ConjugationRow {
+  label: string;
+  plain: string;
+  /** Null where the form has no polite counterpart in everyday use. */
+  polite: string | null;
+}
+
+type Row = [label: string, plain: string[], polite?: string[]];
+
+const withPolite = (label: string, ...names: string[]): Row => [label, names, [...names, 'polite']];
+
+/** A word gets the rows that the grammar has endings for, so an adjective has no passive. */
+const STATE_ROWS: Row[] = [
+  withPolite('Present'),
+  withPolite('Negative', 'negative'),
+  withPolite('Past', 'past'),
+  withPolite('Past negative', 'negative', 'past'),
+  ['Te-form', ['te-form']],
+  ['If', ['if']],
+  ['When, if', ['when']],
+  ['Before a noun', ['before a noun']],
+  ['Adverb', ['adverb']],
+];
+
+const ACTION_ROWS: Row[] = [
+  withPolite('Progressive', 'progressive'),
+  withPolite('Want to', 'want to'),
+  withPolite('Volitional', 'volitional'),
+  ['Command', ['command'], ['request']],
+  withPolite('Potential', 'potential'),
+  withPolite('Passive', 'passive'),
+  withPolite('Causative', 'causative'),
+  withPolite('Causative passive', 'causative', 'passive'),
+];
+
+/** Nobody does these on purpose, so できられる and 見えろ are not Japanese. */
+const STATE_VERBS = /(でき|出来|見え|聞こえ|要)る$/;
+
+export function conjugationTable(word: string, wordClass: WordClass): ConjugationRow[] {
+  const stem = stemOf(word, wordClass);
+  if (!stem) return [];
+  const isAru = wordClass === 'v5r-i';
+
+  const conjugate = (names: string[]): string | null => {
+    const endings = writeEndings(stem.root, names);
+    if (endings === null) return null;
+    const form = stem.text + endings;
+    // ある is the one verb that loses its stem in the negative.
+    return isAru ? form.replace(/.ら(ない|なかった)$/, '$1') : form;
+  };
+
+  const rows = isAru || STATE_VERBS.test(word) ? STATE_ROWS : [...STATE_ROWS, ...ACTION_ROWS];
+  return rows.flatMap(([label, plainNames, politeNames]) => {
+    const plain = conjugate(plainNames);
+    return plain ? [{ label, plain, polite: politeNames ? conjugate(politeNames) : null }] : [];
+  });
+}
