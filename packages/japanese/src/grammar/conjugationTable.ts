@@ -1,4 +1,5 @@
-import { writeEndings } from './inflect';
+import { ENDINGS } from './endings';
+import type { Stage } from './stages';
 import { stemOf, type WordClass } from './wordClasses';
 
 export interface ConjugationRow {
@@ -39,6 +40,25 @@ const ACTION_ROWS: Row[] = [
 /** Nobody does these on purpose, so できられる and 見えろ are not Japanese. */
 const STATE_VERBS = /(でき|出来|見え|聞こえ|要)る$/;
 
+function rowsFor(word: string, wordClass: WordClass): Row[] {
+  if (wordClass === 'v5r-i' || STATE_VERBS.test(word)) return STATE_ROWS;
+  // The command of a respectful verb, such as ください, is already polite.
+  if (wordClass === 'v5aru') return [...STATE_ROWS, ['Command', ['command']]];
+  return [...STATE_ROWS, ...ACTION_ROWS];
+}
+
+/** The standard endings that have these names. "Polite" goes wherever the grammar puts it. */
+function writeEndings(stage: Stage, names: string[]): string | null {
+  if (stage === 'end') return names.length === 0 ? '' : null;
+  for (const [kana, next, name] of ENDINGS[stage] ?? []) {
+    const wanted = name === 'polite' ? names.indexOf(name) : 0;
+    if (name && !name.split(' or ').includes(names[wanted])) continue;
+    const rest = writeEndings(next, name ? names.filter((_, index) => index !== wanted) : names);
+    if (rest !== null) return kana + rest;
+  }
+  return null;
+}
+
 export function conjugationTable(word: string, wordClass: WordClass): ConjugationRow[] {
   const stem = stemOf(word, wordClass);
   if (!stem) return [];
@@ -52,8 +72,7 @@ export function conjugationTable(word: string, wordClass: WordClass): Conjugatio
     return isAru ? form.replace(/.ら(ない|なかった)$/, '$1') : form;
   };
 
-  const rows = isAru || STATE_VERBS.test(word) ? STATE_ROWS : [...STATE_ROWS, ...ACTION_ROWS];
-  return rows.flatMap(([label, plainNames, politeNames]) => {
+  return rowsFor(word, wordClass).flatMap(([label, plainNames, politeNames]) => {
     const plain = conjugate(plainNames);
     return plain ? [{ label, plain, polite: politeNames ? conjugate(politeNames) : null }] : [];
   });

@@ -1,4 +1,5 @@
 import type { Ending, EndingTable } from './stages';
+import { VERB_STEMS } from './verbStems';
 
 /** The same endings are voiced after ん and after the い of a ぐ verb: 書いた, 読んだ, 泳いだ. */
 function afterPastStem([ta, te, to, chi]: string): Ending[] {
@@ -16,6 +17,7 @@ function afterPastStem([ta, te, to, chi]: string): Ending[] {
 
 /** The endings of today's standard Japanese, spoken and written. */
 export const ENDINGS: EndingTable = {
+  ...VERB_STEMS,
   dictionary: [
     ['', 'end'],
     ['まい', 'end', 'will not'],

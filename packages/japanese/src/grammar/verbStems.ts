@@ -89,6 +89,8 @@ export const VERB_STEMS: EndingTable = {
     ['し', 'masu-stem'],
     ['さ', 'nai-stem'],
     ['さ', 'zu-stem'],
+    ['せ', 'end', 'command'],
+    ['そ', 'volitional'],
     ['せ', 'ichidan', 'potential'],
     ...suru('さしすせ'),
   ],
