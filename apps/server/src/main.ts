@@ -1,0 +1,14 @@
+import { startServer } from './server';
+import { readSettings } from './settings';
+
+async function main(): Promise<void> {
+  const app = await startServer(readSettings(process.env));
+  // Closing waits for the requests under way. The process then ends, having nothing left to do.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
+}
+
+main().catch((error: NodeJS.ErrnoException) => {
+  // A refused connection to "localhost" has a code and an empty message.
+  console.error(`The server did not start.\n${error.message || error.code}`);
+  process.exit(1);
+});

@@ -1,0 +1,66 @@
+import type { PushReply, PushRequest } from '@fudemichi/protocol';
+import type { Db } from '../database';
+import {
+  mergeExposure,
+  mergeFirstProgress,
+  mergeProgress,
+  type MergeRule,
+  mergeSession,
+} from './merge';
+import { findRows, KEY_OF, type LockedRows, lockRows, saveRows } from './rows';
+import type { RowKind, RowOf } from './tables';
+
+interface Merged<Row> {
+  /** What the server has yet to store. */
+  changed: Row[];
+  /** What the device has yet to learn. */
+  corrections: Row[];
+}
+
+async function mergeRows<Kind extends RowKind>(
+  locked: LockedRows,
+  kind: Kind,
+  sent: RowOf<Kind>[],
+  rule: MergeRule<RowOf<Kind>>,
+  now: number,
+): Promise<Merged<RowOf<Kind>>> {
+  const keyOf = KEY_OF[kind];
+  const stored = await findRows(locked, kind, sent.map(keyOf));
+  const kept = new Map(stored);
+  for (const row of sent) kept.set(keyOf(row), rule(kept.get(keyOf(row)), row, now));
+
+  const asSent = new Set(sent);
+  return {
+    changed: [...kept.values()].filter(row => row !== stored.get(keyOf(row))),
+    corrections: [...kept.values()].filter(row => !asSent.has(row)),
+  };
+}
+
+/** Merges one page from a device into the account: all of it, or none. */
+export function acceptPush(
+  db: Db,
+  accountId: string,
+  sent: PushRequest,
+  now: number,
+): Promise<PushReply> {
+  return db.transaction().execute(async trx => {
+    const locked = await lockRows(trx, accountId);
+    const progressRule = sent.first_sync ? mergeFirstProgress : mergeProgress;
+    const progress = await mergeRows(locked, 'progress', sent.progress, progressRule, now);
+    const exposures = await mergeRows(locked, 'exposures', sent.exposures, mergeExposure, now);
+    const sessions = await mergeRows(locked, 'sessions', sent.sessions, mergeSession, now);
+    const cursorAfter = await saveRows(locked, {
+      progress: progress.changed,
+      exposures: exposures.changed,
+      sessions: sessions.changed,
+    });
+    return {
+      corrections: {
+        progress: progress.corrections,
+        exposures: exposures.corrections,
+        sessions: sessions.corrections,
+      },
+      cursor: sent.since === locked.cursor ? cursorAfter : sent.since,
+    };
+  });
+}
