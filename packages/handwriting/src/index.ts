@@ -1,4 +1,4 @@
-export type { Point, Stroke } from './geometry';
+export { distance, resample, type Point, type Stroke } from './geometry';
 export { judgeStroke } from './judge';
 export { modelOf, type Model } from './model';
 export type { Placement } from './placement';
