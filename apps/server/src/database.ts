@@ -4,8 +4,9 @@ import type { Logger } from 'pino';
 import { type AccountTables, createAccountTables } from './accounts/tables';
 import { createLimitTables, type LimitTables } from './limits/tables';
 import { createProgressTables, type ProgressTables } from './progress/tables';
+import { createPurchaseTables, type PurchaseTables } from './purchases/tables';
 
-type Tables = AccountTables & LimitTables & ProgressTables;
+type Tables = AccountTables & LimitTables & ProgressTables & PurchaseTables;
 
 export type Db = Kysely<Tables>;
 export type DbTransaction = Transaction<Tables>;
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '001_accounts': createAccountTables,
   '002_limits': createLimitTables,
   '003_progress': createProgressTables,
+  '005_purchases': createPurchaseTables,
 };
 
 const CONNECT_TIMEOUT_MS = 5000;

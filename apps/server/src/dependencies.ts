@@ -2,6 +2,8 @@ import type { Logger } from 'pino';
 import { connectToMail, type Mailer } from './accounts/mail';
 import { connectToDatabase, type Db, migrate } from './database';
 import { createLog } from './log';
+import { type AppStore, connectToAppStore } from './purchases/apple';
+import { connectToGooglePlay, type GooglePlay } from './purchases/google';
 import type { Settings } from './settings';
 
 /** Everything outside the process that the routes use. */
@@ -11,22 +13,30 @@ export interface Dependencies {
   now(): number;
   db: Db;
   mailer: Mailer;
+  /** Each is null when its settings are not given. */
+  stores: { apple: AppStore | null; google: GooglePlay | null };
 }
 
 /** What the dev entry or a test may hand in, where a setting is not enough. */
 export interface Surroundings {
   log?: Logger;
   now?(): number;
+  /** Carries all requests to Google, whose library has a fixed address for signing in. */
+  googleFetch?: typeof fetch;
 }
 
 export async function openDependencies(
   settings: Settings,
-  { log = createLog(settings.LOG_LEVEL), now = Date.now }: Surroundings,
+  { log = createLog(settings.LOG_LEVEL), now = Date.now, googleFetch }: Surroundings,
 ): Promise<Dependencies> {
   const db = connectToDatabase(settings.DATABASE_URL, log);
   await migrate(db);
   const mailer = connectToMail(settings, log);
-  return { settings, log, now, db, mailer };
+  const stores = {
+    apple: connectToAppStore(settings),
+    google: connectToGooglePlay(settings, log, googleFetch),
+  };
+  return { settings, log, now, db, mailer, stores };
 }
 
 export async function closeDependencies({ db }: Dependencies): Promise<void> {

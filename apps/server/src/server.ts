@@ -11,6 +11,7 @@ import {
 import { ApiError, replyWithError } from './errors';
 import { healthRoutes } from './health';
 import { progressRoutes } from './progress/routes';
+import { purchaseRoutes } from './purchases/routes';
 import type { Settings } from './settings';
 
 /** A route that takes more says so itself. */
@@ -29,10 +30,15 @@ function buildServer(dependencies: Dependencies): FastifyInstance {
   app.setNotFoundHandler(() => {
     throw new ApiError(404, 'not_found', 'There is no such route.');
   });
+  app.addHook('onSend', async (_request, reply) => {
+    // A connection kept alive after its last reply would hold up a shutdown for over a minute.
+    if (!app.server.listening) reply.header('connection', 'close');
+  });
   app.addHook('onClose', () => closeDependencies(dependencies));
 
   app.register(healthRoutes, dependencies);
   app.register(signInRoutes, dependencies);
+  app.register(purchaseRoutes, dependencies);
   app.register(async signedIn => {
     requireSignIn(signedIn, dependencies.db);
     signedIn.register(accountRoutes, dependencies);

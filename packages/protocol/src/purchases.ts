@@ -6,7 +6,10 @@ export const UNLOCK_PRODUCT_ID = 'app.fudemichi.unlimited';
 export const purchaseRequestSchema = z.object({
   store: z.enum(['apple', 'google']),
   /** Apple's signed transaction, or Google's purchase token. */
-  proof: z.string().min(1).max(20_000),
+  proof: z
+    .string()
+    .max(20_000)
+    .regex(/^\w[!-~]*$/, 'Send the proof as the store gave it'),
 });
 
 /** Only `refused` takes the unlock away. `unverified` means "cannot verify now; ask again later". */
