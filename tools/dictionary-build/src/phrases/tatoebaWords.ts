@@ -1,0 +1,65 @@
+/** Ties the words of Tatoeba's index to entries, and reads each as it stands in its sentence. */
+import {
+  conjugatedFurigana,
+  hasKanji,
+  isKana,
+  joinPlainParts,
+  type AlignFurigana,
+  type FuriganaPart,
+} from '@fudemichi/japanese';
+import { cheapestFirst } from '../lists';
+import type { IndexedWord } from '../sources/tatoeba';
+import { indexByForm, readingOf, type Headword } from '../words/headwords';
+
+export interface Match {
+  word: Headword;
+  /** A kanji that the entry does not explain is left without a reading. */
+  furigana: FuriganaPart[];
+}
+
+/** `words` come most everyday first, which settles what the index leaves open. */
+export function wordMatcher(
+  words: readonly Headword[],
+  align: AlignFurigana,
+): (indexed: IndexedWord) => Match | null {
+  const byForm = indexByForm(words);
+  const matches = new Map<IndexedWord, Match | null>();
+
+  return indexed => {
+    if (!matches.has(indexed)) {
+      const [word] = cheapestFirst(byForm.get(indexed.head) ?? [], each => misfit(each, indexed));
+      matches.set(indexed, word ? { word, furigana: furiganaOf(word, indexed, align) } : null);
+    }
+    return matches.get(indexed) ?? null;
+  };
+}
+
+function misfit(word: Headword, { head, reading, sequence, sense }: IndexedWord): number {
+  const [firstForm] = [...word.spellings, ...word.readings];
+  return (
+    (sequence && word.sequence !== sequence ? 8 : 0) +
+    (reading && !word.readings.some(({ text }) => text === reading) ? 4 : 0) +
+    (firstForm.text === head ? 0 : 2) +
+    (sense && word.senses.length < sense ? 1 : 0)
+  );
+}
+
+function furiganaOf(word: Headword, indexed: IndexedWord, align: AlignFurigana): FuriganaPart[] {
+  const { surface } = indexed;
+  if (isKana(surface)) return [{ text: surface }];
+
+  const spellings = cheapestFirst(word.spellings, ({ text }) => (text === surface ? 0 : 1));
+  for (const { text } of spellings) {
+    const parts = align(text, indexed.reading ?? readingOf(word, text));
+    const furigana = parts && conjugatedFurigana(asWrittenIn(surface, parts), surface);
+    if (furigana?.every(part => part.reading || !hasKanji(part.text))) return furigana;
+  }
+  return [{ text: surface }];
+}
+
+/** A sentence may put some of a word's kanji in kana: ことが出来た for 事が出来る. */
+function asWrittenIn(surface: string, parts: FuriganaPart[]): FuriganaPart[] {
+  return joinPlainParts(
+    parts.map(part => (surface.includes(part.text) ? part : { text: part.reading ?? part.text })),
+  );
+}
