@@ -1,3 +1,5 @@
+export { toKatakana } from 'wanakana';
+
 // 々 and 〇 belong to the Han script, but they are marks with no readings of their own.
 const KANJI = /(?![々〇〻])\p{Script=Han}/u;
 const ONLY_KANA = /^[ぁ-ゖゝゞァ-ヺーヽヾ]+$/;
@@ -25,6 +27,10 @@ export function isKana(text: string): boolean {
 
 export function isKatakana(text: string): boolean {
   return ONLY_KATAKANA.test(text);
+}
+
+export function hasKatakana(text: string): boolean {
+  return /[ァ-ヺ]/.test(text);
 }
 
 export function hasJapanese(text: string): boolean {

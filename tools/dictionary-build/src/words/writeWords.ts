@@ -60,7 +60,10 @@ export function writeWords(
   );
 }
 
-export function furiganaOf({ text, reading }: Pick<Headword, 'text' | 'reading'>, align: AlignFurigana): FuriganaPart[] {
+export function furiganaOf(
+  { text, reading }: Pick<Headword, 'text' | 'reading'>,
+  align: AlignFurigana,
+): FuriganaPart[] {
   if (text === reading) return [{ text }];
   return align(text, reading) ?? [{ text, reading }];
 }

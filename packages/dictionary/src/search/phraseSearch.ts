@@ -1,0 +1,48 @@
+import type { Database } from '../database';
+import type { Phrase } from '../entries';
+import { inOrder } from '../inOrder';
+import { phrasesByNumber } from '../phrases';
+import { englishWords } from './english';
+import { formKey } from './forms';
+
+const MAX_PHRASES = 10;
+
+/** This many terms single out a phrase. More would only take longer. */
+const MAX_TERMS = 16;
+
+/** Japanese has no spaces, so its terms are overlapping pairs: 学校へ is 学校 and 校へ. */
+export function phraseTerms(text: string): string[] {
+  const pairs = (formKey(text).match(/[\p{Script=Han}ぁ-ゖー]+/gu) ?? []).flatMap(run => {
+    const characters = [...run];
+    return characters.slice(1).map((second, index) => characters[index] + second);
+  });
+  return [...new Set([...pairs, ...englishWords(text.normalize('NFKC'))])];
+}
+
+/** The examples of a word, then the phrases that have the text in them or in their translation. */
+export async function findPhrases(
+  db: Database,
+  word: number | null,
+  text: string,
+): Promise<Phrase[]> {
+  const terms = phraseTerms(text).slice(0, MAX_TERMS);
+  const [examples, matches] = await Promise.all([
+    word
+      ? db.select<{ number: number }>(
+          'SELECT value AS number FROM word_examples, json_each(phrases) WHERE word = ? LIMIT ?',
+          [word, MAX_PHRASES],
+        )
+      : [],
+    terms.length > 0
+      ? db.select<{ number: number }>(
+          'SELECT rowid AS number FROM phrase_terms WHERE phrase_terms MATCH ? ORDER BY rowid LIMIT ?',
+          [terms.join(' '), MAX_PHRASES],
+        )
+      : [],
+  ]);
+  const numbers = [...new Set([...examples, ...matches].map(row => row.number))].slice(
+    0,
+    MAX_PHRASES,
+  );
+  return inOrder(numbers, await phrasesByNumber(db, numbers));
+}

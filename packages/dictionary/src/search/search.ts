@@ -1,0 +1,85 @@
+import { hasJapanese, isKana, kanjiIn, toKatakana } from '@fudemichi/japanese';
+import { findCharacters } from '../characters';
+import type { Database } from '../database';
+import { findKanjiByKeys } from './characterSearch';
+import { baseGlossTerms, englishWords, wholeGlossTerms } from './english';
+import { formKey } from './forms';
+import { firstOfEach, resultsOf } from './hits';
+import { findJapanese } from './japaneseQuery';
+import { findLatin } from './latinQuery';
+import { findPhrases } from './phraseSearch';
+import { MAX_QUERY_LENGTH, type SearchResults } from './results';
+import { readSentence } from './sentence/splitSentence';
+
+/** Longer input is split even when the dictionary has it whole, as it has proverbs. */
+const MAX_UNSPLIT_LENGTH = 12;
+
+/** No word or gloss is longer, in kana or in letters. */
+const MAX_WORD_LENGTH = 100;
+
+const NOTHING: SearchResults = {
+  tooLong: false,
+  spelledKana: null,
+  chips: [],
+  characters: [],
+  words: [],
+  phrases: [],
+};
+
+/** Answers kana, kanji, romaji, English or a whole sentence, in at most ten statements. */
+export async function search(db: Database, input: string): Promise<SearchResults> {
+  if ([...input.trim()].length > MAX_QUERY_LENGTH) return { ...NOTHING, tooLong: true };
+  const query = withoutOuterMarks(input.normalize('NFKC'));
+  if (!query) return NOTHING;
+  return hasJapanese(query) ? searchJapanese(db, query, input) : searchLatin(db, query);
+}
+
+/** 「猫」, "cat" and 猫🐈 ask for what is inside. */
+function withoutOuterMarks(text: string): string {
+  return text.replace(/\s+/g, ' ').match(/[\p{L}\p{N}](.*[\p{L}\p{N}])?/u)?.[0] ?? '';
+}
+
+async function searchJapanese(db: Database, query: string, input: string): Promise<SearchResults> {
+  const start = [...query].slice(0, MAX_WORD_LENGTH).join('');
+  const { hits, isOneWord } = await findJapanese(db, start);
+  const sentence =
+    isOneWord && query.length <= MAX_UNSPLIT_LENGTH ? NOTHING : await readSentence(db, input);
+
+  const kanji = isKana(query) ? await findKanjiByKeys(db, [formKey(start)]) : kanjiIn(query);
+  const [characters, words, phrases] = await Promise.all([
+    findCharacters(db, (query.length === 1 ? query : '') + kanji.join('')),
+    resultsOf(db, hits),
+    findPhrases(db, isOneWord ? hits[0].word : null, start),
+  ]);
+  return {
+    ...NOTHING,
+    chips: sentence.chips.length > 1 ? sentence.chips : [],
+    characters,
+    words: firstOfEach(
+      isOneWord ? [...words, ...sentence.words] : [...sentence.words, ...words],
+      ({ word }) => word.id,
+    ),
+    phrases,
+  };
+}
+
+async function searchLatin(db: Database, query: string): Promise<SearchResults> {
+  const start = query.slice(0, MAX_WORD_LENGTH);
+  const { hits, spelledKana, isRomaji } = await findLatin(db, start);
+
+  const english = englishWords(start);
+  const meanings = [...wholeGlossTerms(english), ...baseGlossTerms(english)];
+  const readings = spelledKana ? [spelledKana] : [];
+  const kanji = await findKanjiByKeys(
+    db,
+    isRomaji ? [...readings, ...meanings] : [...meanings, ...readings],
+  );
+  const kana = spelledKana?.length === 1 ? spelledKana + toKatakana(spelledKana) : '';
+
+  const [characters, words, phrases] = await Promise.all([
+    findCharacters(db, kana + kanji.join('')),
+    resultsOf(db, hits),
+    isRomaji ? findPhrases(db, hits[0].word, '') : findPhrases(db, null, start),
+  ]);
+  return { ...NOTHING, spelledKana, characters, words, phrases };
+}

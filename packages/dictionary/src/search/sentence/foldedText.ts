@@ -1,0 +1,25 @@
+import { toHiragana } from '@fudemichi/japanese';
+
+/** A text made ready for look-up, with the way back to what was typed. */
+export interface FoldedText {
+  /** In NFKC and lower case. */
+  text: string;
+  /** The same, with katakana as hiragana: what the dictionary's keys are compared with. */
+  key: string;
+  /** For each index of `text`, and for its end, the code point of the input that it came from. */
+  offsets: number[];
+}
+
+export function foldText(input: string): FoldedText {
+  let text = '';
+  let offset = 0;
+  const offsets: number[] = [];
+  // A voicing mark folds together with its kana: ｶﾞ is two code points and ガ is one.
+  for (const [cluster, , mark] of input.matchAll(/([^])([ﾞﾟ\u3099\u309a]?)/gu)) {
+    text += cluster.normalize('NFKC').toLowerCase();
+    while (offsets.length < text.length) offsets.push(offset);
+    offset += 1 + mark.length;
+  }
+  offsets.push(offset);
+  return { text, key: toHiragana(text), offsets };
+}

@@ -1,0 +1,50 @@
+/** The ways that a word can be written, each with what a result shows for it. */
+import { isSearchOnly } from '@fudemichi/dictionary';
+import type { Form, Reading, Sense } from '../sources/jmdict';
+import { belongsTo, readingOf } from '../words/headwords';
+import type { RankedWord } from '../words/ranking';
+import { formCost } from './costs';
+
+export interface WordForm {
+  word: RankedWord;
+  /** What is typed. */
+  written: string;
+  /** What is shown. For the reading ねこ, that is 猫 with ねこ. */
+  text: string;
+  reading: string;
+  /** The senses that the word has when it is spelt and read so. */
+  senses: Sense[];
+  cost: number;
+}
+
+function spellingFor(word: RankedWord, reading: Reading): string {
+  if (word.text === word.reading) return reading.text;
+  const spellings = word.spellings
+    .filter(({ tags }) => !isSearchOnly(tags))
+    .map(({ text }) => text);
+  return [word.text, ...spellings].find(text => belongsTo(reading, text)) ?? reading.text;
+}
+
+/** A sense may be limited by spelling, by reading or by both. */
+function sensesFor(word: RankedWord, text: string, reading: string): Sense[] {
+  const allows = ({ onlyFor }: Sense, forms: Form[], form: string): boolean =>
+    onlyFor.includes(form) || !forms.some(each => onlyFor.includes(each.text));
+  const senses = word.senses.filter(
+    sense =>
+      allows(sense, word.readings, reading) &&
+      (text === reading || allows(sense, word.spellings, text)),
+  );
+  return senses.length > 0 ? senses : word.senses;
+}
+
+export function formsOf(word: RankedWord): WordForm[] {
+  const toForm = (form: Form, ...pair: [string, string]): WordForm => {
+    const [text, reading] = isSearchOnly(form.tags) ? [word.text, word.reading] : pair;
+    const senses = sensesFor(word, text, reading);
+    return { word, written: form.text, text, reading, senses, cost: formCost(word, form) };
+  };
+  return [
+    ...word.spellings.map(form => toForm(form, form.text, readingOf(word, form.text))),
+    ...word.readings.map(form => toForm(form, spellingFor(word, form), form.text)),
+  ];
+}
