@@ -4,3 +4,4 @@ export * from './errors';
 export * from './futureTimes';
 export * from './progress';
 export * from './purchases';
+export * from './watch';

@@ -1,0 +1,7 @@
+import { getTimeZone } from 'react-native-localize';
+import type { Clock } from '../services';
+
+export const clock: Clock = {
+  now: () => Date.now(),
+  timeZone: getTimeZone,
+};
