@@ -1,3 +1,5 @@
+const appProject = require('./apps/mobile/test/jestProject');
+
 const nodeProject = folder => ({
   displayName: folder,
   roots: [`<rootDir>/${folder}`],
@@ -6,5 +8,8 @@ const nodeProject = folder => ({
 
 module.exports = {
   testTimeout: 60_000,
-  projects: ['packages', 'tools', 'apps/server'].map(nodeProject),
+  projects: [
+    ...['packages', 'tools', 'apps/server'].map(nodeProject),
+    ...['ios', 'android'].map(appProject),
+  ],
 };

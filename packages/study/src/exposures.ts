@@ -72,3 +72,26 @@ export const EXPOSURE_FILTERS: Record<ExposureFilter, (rated: RatedExposure) => 
   weak: ({ missed, fading }) => missed || fading,
   due: ({ due }) => due,
 };
+
+/** Something that the learner met in daily life. */
+export interface Encounter {
+  itemId: string;
+  /** The word that a kanji was met in. */
+  wordId: string | null;
+}
+
+export function manualExposure(id: string, { itemId, wordId }: Encounter, now: number): Exposure {
+  return {
+    id,
+    item_id: itemId,
+    source: 'manual',
+    tool: null,
+    seen_at: timestamp(now),
+    source_status: 'new',
+    wrong_at: null,
+    due_at: null,
+    word_id: wordId,
+    removed: false,
+    updated_at: timestamp(now),
+  };
+}

@@ -28,6 +28,11 @@ export function planTurns(
   return backToBack ? firstRound : [...firstRound, ...secondRound].slice(0, size);
 }
 
+/** A character with its closest look-alikes, to be practised together. */
+export function similarGroupFor(character: { id: string; similarIds: string[] }): string[] {
+  return [character.id, ...character.similarIds].slice(0, MAX_SIMILAR_ITEMS);
+}
+
 export interface WrittenKanji {
   itemId: string;
   correct: boolean;

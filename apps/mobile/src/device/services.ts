@@ -1,5 +1,6 @@
 /** Everything that the app asks of the device. An entry point hands these in. */
 import type { Database } from '@fudemichi/dictionary';
+import type { Settings } from '@fudemichi/study';
 import type { ComponentType } from 'react';
 import type { Purchases } from './purchases';
 import type { WatchLink } from './watchLink';
@@ -90,6 +91,8 @@ export interface Services {
   apiUrl: string | null;
   deviceKind: 'phone' | 'tablet';
   newUuid(): string;
+  /** Has the system's own parts (keyboard, pickers, dialogs) follow the learner's theme. */
+  applyTheme(theme: Settings['theme']): void;
   clock: Clock;
   lifecycle: Lifecycle;
   storage: KeyValueStorage;

@@ -120,7 +120,7 @@ export const space = {
   12: 48,
 };
 
-export const radii = { field: 8, button: 12, card: 16, sheet: 24, full: 9999 };
+export const radii = { slot: 4, field: 8, button: 12, card: 16, sheet: 24, full: 9999 };
 
 export const sizes = {
   /** The least that a finger is asked to hit. */
@@ -128,6 +128,7 @@ export const sizes = {
   button: 52,
   row: 56,
   meter: 6,
+  line: typeScale.japanese.lineHeight,
   /** The widest that content grows on a tablet. */
   readable: 680,
   sheet: 520,
@@ -142,4 +143,18 @@ export const iconSizes = { small: 18, regular: 20, large: 24, hero: 32 };
 
 export const glyphSizes = { inline: 32, row: 40, tile: 44, thumbnail: 64, page: 144 };
 
-export const motion = { pressScale: 0.97, quickMs: 120, calmMs: 260 };
+export const motion = {
+  pressScale: 0.97,
+  quickMs: 120,
+  calmMs: 260,
+  verdictMs: 1200,
+  doubleTapMs: 400,
+};
+
+/** In the units of a character's box, which is 109 wide. */
+export const lineWidths = { ink: 4.6, glyph: 4.8, underlay: 9, rule: 0.35 };
+
+/** A stroke's number and the dot where it starts, in the same units. */
+export const guideMarks = { number: 5, numberOnPage: 8, dot: 2.8, fadedOpacity: 0.4 };
+
+export const pitchPicture = { beat: 30, height: 30, high: 6, low: 22, dot: 3.5, line: 1.5 };

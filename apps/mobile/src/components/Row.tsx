@@ -1,0 +1,76 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View, type AccessibilityProps } from 'react-native';
+import type { ColorRole } from '../theme/tokens';
+import { ChevronRightIcon, type LucideIcon } from './icons';
+import { Pictogram } from './Pictogram';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export interface RowProps extends PropsWithChildren, AccessibilityProps {
+  title?: string;
+  detail?: string;
+  tone?: ColorRole;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  /** A tag or a figure. It drops below the title when large text leaves no room beside it. */
+  aside?: ReactNode;
+  /** A mark at the very end. A row that leads somewhere and has no aside gets a chevron. */
+  trailing?: ReactNode;
+  /** A control of its own at the end, outside the row's own target. */
+  control?: ReactNode;
+  hairline?: boolean;
+  onPress?(): void;
+}
+
+export function Row({
+  title,
+  detail,
+  tone,
+  icon,
+  leading,
+  aside,
+  trailing,
+  control,
+  hairline = true,
+  onPress,
+  children,
+  ...accessibility
+}: RowProps): ReactNode {
+  const chevron = onPress && !aside && !control && (
+    <Pictogram icon={ChevronRightIcon} tone="soft-ink" />
+  );
+  const layout = 'min-h-row flex-1 flex-row items-center gap-3 py-3';
+  const content = (
+    <>
+      {icon && <Pictogram icon={icon} tone={tone ?? 'soft-ink'} />}
+      {leading}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="grow basis-column">
+          {title ? (
+            <Text type="strong" tone={tone}>
+              {title}
+            </Text>
+          ) : null}
+          {children}
+          {detail ? <Text tone="soft-ink">{detail}</Text> : null}
+        </View>
+        {aside}
+      </View>
+      {trailing === undefined ? chevron : trailing}
+    </>
+  );
+  return (
+    <View className={`flex-row items-center ${hairline ? 'border-b border-hairline' : ''}`}>
+      {onPress ? (
+        <Tappable className={layout} onPress={() => onPress()} {...accessibility}>
+          {content}
+        </Tappable>
+      ) : (
+        <View className={layout} {...accessibility}>
+          {content}
+        </View>
+      )}
+      {control}
+    </View>
+  );
+}

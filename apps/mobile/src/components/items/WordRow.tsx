@@ -1,0 +1,23 @@
+import type { Word } from '@fudemichi/dictionary';
+import type { ReactNode } from 'react';
+import { Tag } from '../Tag';
+import { ItemRow } from './ItemRow';
+
+interface Props {
+  word: Word;
+  /** The name of the form that was searched for, such as "polite past". */
+  conjugation?: string | null;
+}
+
+export function WordRow({ word, conjugation }: Props): ReactNode {
+  if (conjugation) {
+    return (
+      <ItemRow
+        item={word}
+        detail={`Form: ${conjugation}`}
+        aside={<Tag label="conjugated form" tone="accent" />}
+      />
+    );
+  }
+  return <ItemRow item={word} aside={word.common && <Tag label="Common" />} />;
+}

@@ -1,0 +1,27 @@
+import { fadingIds, strengthAt, type ProgressOf } from '@fudemichi/study';
+import { useMemo } from 'react';
+import { selectAllProgress, selectProgressOf } from '../store/learner';
+import { useSelectorWhileInView } from './useAppStore';
+import { useNow } from './useNow';
+
+export function useProgressOf(): ProgressOf {
+  return useSelectorWhileInView(selectProgressOf);
+}
+
+export function useStrengthOf(): (itemId: string) => number | null {
+  const progressOf = useProgressOf();
+  const now = useNow();
+  return itemId => strengthAt(progressOf(itemId), now);
+}
+
+export function useFadingIds(): string[] {
+  const rows = useSelectorWhileInView(selectAllProgress);
+  const now = useNow();
+  return useMemo(() => fadingIds(rows, now), [rows, now]);
+}
+
+/** A dictionary update can give a word a new id. Its progress goes on under the one it has. */
+export function useStoredId(ids: readonly string[]): string {
+  const progressOf = useProgressOf();
+  return ids.find(progressOf) ?? ids[0];
+}

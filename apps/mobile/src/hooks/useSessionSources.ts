@@ -1,0 +1,78 @@
+import {
+  inPracticeOrder,
+  similarGroupFor,
+  type ExposureFilter,
+  type Session,
+} from '@fudemichi/study';
+import { useMemo } from 'react';
+import { useFirstItems, useUnitExtras } from './dictionaryReads';
+import { useExposures } from './useExposures';
+import { useNow } from './useNow';
+import type { PathPlace } from './usePathPlace';
+import { useFadingIds, useProgressOf } from './useProgress';
+
+export type SourceKey = 'fading' | 'exposed' | 'unit' | 'words' | 'phrases' | 'similar';
+
+export interface SessionSource {
+  key: SourceKey;
+  source: Session['source'];
+  title: string;
+  /** In the order that a session takes them. */
+  itemIds: string[];
+}
+
+/** How many of the weakest items are looked through for one that has look-alikes. */
+const WEAKEST = 10;
+
+/** What a session could be made of now. A source with nothing in it is left out. */
+export function useSessionSources(
+  { path, unit }: PathPlace,
+  filter: ExposureFilter,
+): SessionSource[] {
+  const progressOf = useProgressOf();
+  const now = useNow();
+  const fadingIds = useFadingIds();
+  const exposures = useExposures(filter);
+  const exposedIds = useMemo(
+    () => [...new Set(exposures.map(({ exposure }) => exposure.item_id))],
+    [exposures],
+  );
+  const { words = [], phrases = [] } = useUnitExtras(unit.id).data ?? {};
+
+  const atHandIds = [...fadingIds.slice(0, WEAKEST), ...unit.itemIds];
+  const atHand = useFirstItems(atHandIds, atHandIds.length).data ?? [];
+  const confusable = atHand
+    .filter(item => item.kind === 'char')
+    .find(({ similarIds }) => similarIds.length > 0);
+
+  const ordered = (ids: string[]): string[] => inPracticeOrder(ids, progressOf, now);
+  const sources: SessionSource[] = [
+    { key: 'fading', source: 'fading', title: 'Fading', itemIds: fadingIds },
+    { key: 'exposed', source: 'exposed', title: 'Met elsewhere', itemIds: exposedIds },
+    {
+      key: 'unit',
+      source: 'path',
+      title: `${path.title} · ${unit.title}`,
+      itemIds: ordered(unit.itemIds),
+    },
+    {
+      key: 'words',
+      source: 'path',
+      title: 'Words from this unit',
+      itemIds: ordered(words.map(({ id }) => id)),
+    },
+    {
+      key: 'phrases',
+      source: 'path',
+      title: 'Phrases from this unit',
+      itemIds: ordered(phrases.map(({ id }) => id)),
+    },
+    {
+      key: 'similar',
+      source: 'similar',
+      title: 'Easily confused',
+      itemIds: confusable ? ordered(similarGroupFor(confusable)) : [],
+    },
+  ];
+  return sources.filter(({ itemIds }) => itemIds.length > 0);
+}

@@ -1,0 +1,46 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CompassIcon, EyeIcon, HouseIcon, RouteIcon, type LucideIcon } from '../components/icons';
+import { Pictogram } from '../components/Pictogram';
+import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
+import { ExposedScreen } from '../screens/exposed/ExposedScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { PathsScreen } from '../screens/paths/PathsScreen';
+import { useColors } from '../theme/colors';
+import { fonts, sizes, typeScale } from '../theme/tokens';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function showing(icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused }) => (
+      <Pictogram icon={icon} size="large" tone={focused ? 'accent' : 'soft-ink'} />
+    ),
+  };
+}
+
+export function Tabs(): ReactNode {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors['soft-ink'],
+        tabBarLabelStyle: { ...typeScale.small, fontFamily: fonts.semibold, fontWeight: undefined },
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: sizes.row + bottom, elevation: 0 },
+      }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={showing(HouseIcon)} />
+      <Tab.Screen name="Paths" component={PathsScreen} options={showing(RouteIcon)} />
+      <Tab.Screen name="Exposed" component={ExposedScreen} options={showing(EyeIcon)} />
+      <Tab.Screen name="Discover" component={DiscoverScreen} options={showing(CompassIcon)} />
+    </Tab.Navigator>
+  );
+}

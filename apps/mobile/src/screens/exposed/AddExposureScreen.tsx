@@ -1,0 +1,59 @@
+import { MAX_QUERY_LENGTH } from '@fudemichi/dictionary';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Footer } from '../../components/Footer';
+import { Page } from '../../components/Page';
+import { useCandidates } from '../../hooks/dictionaryReads';
+import { useMarkExposed } from '../../hooks/useExposures';
+import { keptEncounters } from '../../lib/encounters';
+import { encountersInWords } from '../../lib/exposureWording';
+import type { ScreenProps } from '../../navigation/routes';
+import { CandidateList } from './components/CandidateList';
+
+const TOO_LONG = `That is over ${MAX_QUERY_LENGTH.toLocaleString('en')} characters. Paste a part at a time.`;
+
+export function AddExposureScreen({ route, navigation }: ScreenProps<'AddExposure'>): ReactNode {
+  const [text, setText] = useState(route.params?.text ?? '');
+  const [choices, setChoices] = useState<Record<string, boolean>>({});
+  const candidates = useCandidates(text);
+  const kept = candidates.data ? keptEncounters(candidates.data, choices) : [];
+  const markExposed = useMarkExposed();
+
+  const add = (): void => {
+    markExposed(kept);
+    navigation.goBack();
+  };
+
+  return (
+    <Page title="Add exposure">
+      <CandidateList
+        candidates={candidates}
+        isBlank={text.trim() === ''}
+        keptIds={new Set(kept.map(({ itemId }) => itemId))}
+        onChoose={(itemId, keep) => setChoices({ ...choices, [itemId]: keep })}
+        header={
+          <View className="pt-5">
+            <Field
+              multiline
+              autoFocus={!route.params}
+              label="What did you meet?"
+              placeholder="A word, a sentence or a list"
+              value={text}
+              onChangeText={setText}
+              error={candidates.data?.tooLong ? TOO_LONG : null}
+            />
+          </View>
+        }
+      />
+      <Footer>
+        <Button
+          label={kept.length > 0 ? `Add ${encountersInWords(kept)}` : 'Add'}
+          disabled={kept.length === 0}
+          onPress={add}
+        />
+      </Footer>
+    </Page>
+  );
+}

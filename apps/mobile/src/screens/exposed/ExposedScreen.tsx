@@ -1,0 +1,72 @@
+import type { ExposureFilter } from '@fudemichi/study';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Button, ButtonRow } from '../../components/Button';
+import { Chips } from '../../components/Chips';
+import { Footer } from '../../components/Footer';
+import { EyeIcon, PlusIcon } from '../../components/icons';
+import { Notice } from '../../components/Notice';
+import { Scroll } from '../../components/Scroll';
+import { TabPage } from '../../components/TabPage';
+import { useExposures } from '../../hooks/useExposures';
+import { groupedBy } from '../../lib/lists';
+import { SourceSection } from './components/SourceSection';
+
+const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'recent', label: 'Recent' },
+  { value: 'weak', label: 'Weak' },
+  { value: 'due', label: 'Due' },
+] as const;
+
+const WHEN_EMPTY: Record<ExposureFilter, { title: string; message: string }> = {
+  all: {
+    title: 'Write what you meet elsewhere',
+    message: 'Add a word or a sentence that you came across, or connect a study tool.',
+  },
+  recent: { title: 'Nothing recent', message: 'What you met in the last seven days appears here.' },
+  weak: {
+    title: 'Nothing is weak',
+    message: 'What is fading, or was missed lately in a study tool, appears here.',
+  },
+  due: {
+    title: 'Nothing is due',
+    message: 'What a study tool will ask for within a day appears here.',
+  },
+};
+
+export function ExposedScreen(): ReactNode {
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState<ExposureFilter>('all');
+  const exposures = useExposures(filter);
+  const sources = useMemo(() => groupedBy(exposures, ({ exposure }) => exposure.tool), [exposures]);
+  const isEmpty = exposures.length === 0;
+
+  return (
+    <TabPage title="Exposed">
+      <Scroll>
+        <Chips label="Show" options={FILTERS} chosen={filter} onChoose={setFilter} />
+        {isEmpty && <Notice icon={EyeIcon} {...WHEN_EMPTY[filter]} />}
+        {sources.map(([tool, own]) => (
+          <SourceSection key={tool} tool={tool} filter={filter} exposures={own} />
+        ))}
+      </Scroll>
+      <Footer>
+        <ButtonRow>
+          <Button
+            kind={isEmpty ? 'main' : 'plain'}
+            icon={PlusIcon}
+            label="Add exposure"
+            onPress={() => navigation.navigate('AddExposure')}
+          />
+          {!isEmpty && (
+            <Button
+              label="Practice"
+              onPress={() => navigation.navigate('SessionSetup', { exposed: filter })}
+            />
+          )}
+        </ButtonRow>
+      </Footer>
+    </TabPage>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, ButtonRow } from '../../components/Button';
+import { Glyph } from '../../components/drawing/Glyph';
+import { Footer } from '../../components/Footer';
+import { Logo } from '../../components/Logo';
+import { BarePage } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { Scroll } from '../../components/Scroll';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useCharacters } from '../../hooks/dictionaryReads';
+import { useFinishOnboarding } from '../../hooks/useFinishOnboarding';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactNode {
+  const finish = useFinishOnboarding();
+  const [kana, kanji] = useCharacters('あ山').data ?? [];
+  return (
+    <BarePage>
+      <Scroll>
+        <View className="gap-2 pb-6 pt-10">
+          <Logo />
+          <Text role="heading" type="hero" maxFontSizeMultiplier={1.5} className="pt-4">
+            Learn to write,{'\n'}at your own pace.
+          </Text>
+          <Text type="prose" tone="soft-ink">
+            Trace first. The guide fades as you remember.
+          </Text>
+        </View>
+        <Section title="Where would you like to start?">
+          <View className="rounded-card border border-hairline bg-raised px-4">
+            <Row
+              leading={kana && <Glyph shape={kana} />}
+              title="Kana Path"
+              detail="Hiragana, then katakana"
+              onPress={() => finish('kana')}
+            />
+            <Row
+              leading={kanji && <Glyph shape={kanji} />}
+              title="A kanji path"
+              detail="By JLPT level or school year"
+              hairline={false}
+              onPress={() => navigation.navigate('FirstKanjiPath')}
+            />
+          </View>
+        </Section>
+      </Scroll>
+      <Footer>
+        <ButtonRow>
+          <Button kind="plain" label="Skip for now" onPress={finish} />
+        </ButtonRow>
+      </Footer>
+    </BarePage>
+  );
+}

@@ -1,0 +1,81 @@
+import {
+  allowanceOn,
+  applyAnswer,
+  kanjiToRecord,
+  localDate,
+  timestamp,
+  type Allowance,
+  type Level,
+  type Session,
+  type WrittenKanji,
+} from '@fudemichi/study';
+import { saveChanges, selectProgressOf } from './learner';
+import { sessionCounted } from './sessionsByDate';
+import type { AppState, AppThunk } from './store';
+
+/** A session that is asked for: its turns in order. */
+export interface SessionPlan {
+  source: Session['source'];
+  itemIds: string[];
+}
+
+export interface OpenSession {
+  row: Session;
+  /** The items, and the kanji inside them, that have an answer in this session. */
+  recordedIds: string[];
+}
+
+export interface WrittenItem {
+  itemId: string;
+  correct: boolean;
+  level: Level;
+  /** The kanji inside a word or a phrase. */
+  kanji: WrittenKanji[];
+}
+
+export function selectAllowance(state: AppState, now: number, timeZone: string): Allowance {
+  return allowanceOn(state.sessionsByDate, localDate(now, timeZone), state.entitlement.unlimited);
+}
+
+/** Called as the first item is shown, which is when a session counts towards the day. */
+export function beginSession({ source, itemIds }: SessionPlan): AppThunk<OpenSession> {
+  return (dispatch, _getState, { services: { clock, deviceKind, newUuid } }) => {
+    const now = clock.now();
+    const row: Session = {
+      id: newUuid(),
+      started_at: timestamp(now),
+      finished_at: null,
+      source,
+      item_ids: itemIds,
+      results: [],
+      device: deviceKind,
+    };
+    dispatch(sessionCounted({ id: row.id, date: localDate(now, clock.timeZone()) }));
+    dispatch(saveChanges({ sessions: [row] }));
+    return { row, recordedIds: [] };
+  };
+}
+
+/** Stores an answer at once, so that a session left halfway keeps what was written. */
+export function recordAnswer(session: OpenSession, written: WrittenItem): AppThunk<OpenSession> {
+  return (dispatch, getState, { services }) => {
+    const now = services.clock.now();
+    const progressOf = selectProgressOf(getState());
+    const { itemId, correct, level, kanji } = written;
+
+    const answers = [
+      { itemId, correct },
+      ...kanjiToRecord(kanji, level, session.recordedIds, progressOf),
+    ];
+    const progress = answers.map(answer =>
+      applyAnswer(progressOf(answer.itemId), { ...answer, at: now }, now),
+    );
+
+    const results = [...session.row.results, { item_id: itemId, correct, level }];
+    const finished = results.length === session.row.item_ids.length;
+    const row = { ...session.row, results, finished_at: finished ? timestamp(now) : null };
+
+    dispatch(saveChanges({ progress, sessions: [row] }));
+    return { row, recordedIds: [...session.recordedIds, ...answers.map(answer => answer.itemId)] };
+  };
+}

@@ -1,0 +1,43 @@
+import { openDictionary } from '@fudemichi/sqlite/node';
+import { fakeDevice, type FakeDevice } from '../dev/standIns/fakeDevice';
+import { saveChanges } from '../src/store/learner';
+import { onboardingFinished } from '../src/store/onboarded';
+import { openStore } from '../src/store/store';
+
+export const NOON = Date.parse('2027-03-10T12:00:00Z');
+
+let opened;
+export const dictionary = () => (opened ??= openDictionary());
+
+/** A fresh install with the built dictionary. Its clock stands at `time`, in `zone`. */
+export function freshDevice(parts: Partial<FakeDevice> = {}) {
+  const device = Object.assign(
+    fakeDevice({
+      clock: { now: () => device.time, timeZone: () => device.zone },
+      dictionaryFile: { open: dictionary, replace: dictionary },
+      ...parts,
+    }),
+    { time: NOON, zone: 'UTC' },
+  );
+  return device;
+}
+
+/** A device past Onboarding, holding the given progress, exposures and sessions. */
+export function deviceWith(rows = {}, parts: Partial<FakeDevice> = {}) {
+  const device = freshDevice(parts);
+  const store = openStore(device);
+  store.dispatch(onboardingFinished());
+  store.dispatch(saveChanges(rows));
+  return device;
+}
+
+/** What a later launch would find on the device. */
+export function storedOn(device) {
+  const store = openStore(device);
+  return store.dispatch((_dispatch, getState, { shelves }) => ({
+    ...getState(),
+    progress: shelves.progress.all(),
+    exposures: shelves.exposures.all(),
+    sessions: shelves.sessions.all(),
+  }));
+}

@@ -1,0 +1,44 @@
+import { DAY_MS, itemKindOf, timestamp } from '@fudemichi/study';
+import { randomUUID } from 'node:crypto';
+import { NOON } from './device';
+
+export const daysAgo = days => timestamp(NOON - days * DAY_MS);
+
+export const progressRow = (item_id, fields = {}) => ({
+  item_id,
+  item_kind: itemKindOf(item_id),
+  level: 0,
+  run: 0,
+  stability_days: 1,
+  last_reviewed: daysAgo(0),
+  correct: 1,
+  wrong: 0,
+  updated_at: daysAgo(0),
+  ...fields,
+});
+
+export const exposureRow = (item_id, fields = {}) => ({
+  id: randomUUID(),
+  item_id,
+  source: 'manual',
+  tool: null,
+  seen_at: daysAgo(0),
+  source_status: 'new',
+  wrong_at: null,
+  due_at: null,
+  word_id: null,
+  removed: false,
+  updated_at: daysAgo(0),
+  ...fields,
+});
+
+export const sessionRow = (fields = {}) => ({
+  id: randomUUID(),
+  started_at: daysAgo(0),
+  finished_at: null,
+  source: 'path',
+  item_ids: ['k_一', 'k_二'],
+  results: [],
+  device: 'phone',
+  ...fields,
+});
