@@ -1,6 +1,8 @@
 import { useConnectivity } from './useOnline';
+import { useWatchLink } from './useWatchLink';
 
 /** What goes on for as long as the app is open, whichever screen is in view. */
 export function useBackgroundWork(): void {
   useConnectivity();
+  useWatchLink();
 }

@@ -19,6 +19,7 @@ import { checkFormat } from './storage/format';
 import { keepSlices, readSlices, type SliceSchemas } from './storage/keptSlices';
 import { shelvesIn, type Shelves } from './storage/shelves';
 import { toastShown, toastSlice } from './toast';
+import { watchSchema, watchSlice } from './watch/receipts';
 
 const reducer = combineSlices(
   { learner: learnerReducer },
@@ -27,6 +28,7 @@ const reducer = combineSlices(
   sessionsByDateSlice,
   settingsSlice,
   toastSlice,
+  watchSlice,
 );
 
 /** The slices that outlive a launch, each stored whole under its name. */
@@ -35,6 +37,7 @@ const KEPT_SLICES: SliceSchemas<AppState> = {
   onboarded: z.boolean(),
   sessionsByDate: sessionsByDateSchema,
   settings: settingsSchema,
+  watch: watchSchema,
 };
 
 const NOT_SAVED = 'Could not save. Free some space, and keep the app open until you have.';
