@@ -9,6 +9,7 @@ export {
 } from './discover/components';
 export { kanjiWithRadical, listRadicals, type Radical } from './discover/radicals';
 export * from './discover/similarGroups';
+export { drawingIndex } from './drawingIndex';
 export * from './items';
 export { isNameTag } from './labels/tags';
 export * from './pages/characterPage';

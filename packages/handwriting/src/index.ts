@@ -4,3 +4,7 @@ export { modelOf, type Model } from './model';
 export type { Placement } from './placement';
 export { HINTS, type Reason, type Verdict } from './verdict';
 export * from './writing';
+export { findLookAlike } from './lookAlike';
+export { packStrokes } from './packStrokes';
+export { recognise } from './search/recognise';
+export { sketchOf, type Sketch } from './search/sketch';

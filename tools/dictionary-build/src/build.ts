@@ -7,6 +7,7 @@ import { writeComponents, writeRadicals } from './characters/components';
 import { listKanji } from './characters/kanjiList';
 import { groupLookAlikes, writeSimilarGroups } from './characters/similarGroups';
 import { writeCharacters } from './characters/writeCharacters';
+import { writeSketches } from './characters/writeSketches';
 import type { Sources } from './dataFiles';
 import { checkOwnContent } from './ownContent';
 import { kanaPath } from './paths/kanaPath';
@@ -17,6 +18,7 @@ import { linkOwnPhrases } from './phrases/ownPhrases';
 import { linkTatoeba } from './phrases/tatoebaPhrases';
 import { numberPhrases, writePhrases } from './phrases/writePhrases';
 import { SCHEMA } from './schema';
+import { writeSearchIndex } from './search/writeSearchIndex';
 import { readJmdict } from './sources/jmdict';
 import { isJoyo, readKanjidic } from './sources/kanjidic';
 import { readPitch } from './sources/pitch';
@@ -67,6 +69,7 @@ export async function buildDictionary(
     ...kanji.filter(isJoyo).map(each => each.literal),
   ];
   writeCharacters(connection, { kanji, drawings, lookAlikes, summaries: own.kanjiSummaries });
+  writeSketches(connection);
   writeRadicals(connection, kanji, radicalNames);
   writeComponents(connection, kanji, radicalNames);
   writeSimilarGroups(connection, groupLookAlikes(taught, lookAlikes));
@@ -80,6 +83,9 @@ export async function buildDictionary(
   const phrases = numberPhrases([...linkOwnPhrases(own.phrases), ...tatoeba]);
   writePhrases(connection, phrases, words);
   writePaths(connection, [kanaPath(), ...kanjiPaths(kanji)], words, phrases);
+
+  announce('Indexing for search');
+  writeSearchIndex(connection, { kanji, words, phrases, align });
 
   announce('Packing');
   return pack(connection);
