@@ -160,7 +160,7 @@ describe('a session from the watch', () => {
     await phone.receive(session);
 
     const unsent = phone.store.dispatch((_dispatch, _getState, { shelves }) =>
-      shelves.sessions.unsent(),
+      shelves.sessions.getEach(shelves.sessions.unsentKeys()),
     );
     expect(unsent).toMatchObject([
       { id: session.id, device: 'watch', finished_at: timestamp(AN_HOUR_AGO) },

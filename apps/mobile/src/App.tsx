@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { ApiContext } from './api/useApi';
 import { Themed } from './components/Themed';
 import { Toast } from './components/Toast';
 import type { Services } from './device/services';
@@ -37,7 +38,9 @@ function WithLearner(): ReactNode {
   return (
     <Provider store={store}>
       <QueryClientProvider client={queries}>
-        <InChosenTheme />
+        <ApiContext value={store.api}>
+          <InChosenTheme />
+        </ApiContext>
       </QueryClientProvider>
     </Provider>
   );

@@ -4,6 +4,8 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useAppStore } from '../hooks/useAppStore';
 import { useServices } from '../hooks/useServices';
+import { CodeScreen } from '../screens/account/CodeScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
 import { CharacterScreen } from '../screens/dictionary/CharacterScreen';
 import { PhraseScreen } from '../screens/dictionary/PhraseScreen';
 import { WordScreen } from '../screens/dictionary/WordScreen';
@@ -21,6 +23,7 @@ import { SessionSetupScreen } from '../screens/practice/SessionSetupScreen';
 import { SummaryScreen } from '../screens/practice/SummaryScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { withAccountWork } from './AccountWork';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -39,6 +42,7 @@ export function Screens(): ReactNode {
       <Stack.Navigator
         initialRouteName={onboarded ? 'Tabs' : 'Onboarding'}
         screenOptions={{ headerShown: false }}
+        layout={withAccountWork}
         screenLayout={withWayBack}
       >
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
@@ -62,6 +66,8 @@ export function Screens(): ReactNode {
         <Stack.Screen name="ExposureSource" component={ExposureSourceScreen} />
         <Stack.Screen name="AddExposure" component={AddExposureScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignInCode" component={CodeScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -30,7 +30,12 @@ export type Routes = {
   Components: { chosen: string[] };
   ExposureSource: { tool: Tool | null; filter: ExposureFilter };
   AddExposure: { text: string } | undefined;
+  Connections: undefined;
+  Connection: { tool: Tool };
   Settings: undefined;
+  /** `refused` is set when the server ended the last sign-in. */
+  SignIn: { refused: true } | undefined;
+  SignInCode: { email: string };
   Credits: undefined;
   Privacy: undefined;
 };

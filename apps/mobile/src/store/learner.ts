@@ -19,6 +19,7 @@ interface LearnerState {
 const NEW_LEARNER: LearnerState = { progress: emptyTable(), exposures: emptyTable() };
 
 export const rowsStored = createAction<Partial<LearnerRows>>('learner/rowsStored');
+export const changesSaved = createAction('learner/changesSaved');
 export const learnerCleared = createAction('learner/cleared');
 
 /** Written without Immer, which would walk all of a learner's rows to freeze them. */
@@ -65,6 +66,7 @@ export function saveChanges(rows: Partial<LearnerRows>): AppThunk {
     rows.exposures?.forEach(row => shelves.exposures.markUnsent(row));
     rows.sessions?.forEach(row => shelves.sessions.markUnsent(row));
     dispatch(storeRows(rows));
+    dispatch(changesSaved());
   };
 }
 

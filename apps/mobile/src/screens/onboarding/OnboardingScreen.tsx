@@ -10,11 +10,14 @@ import { Scroll } from '../../components/Scroll';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useCharacters } from '../../hooks/dictionaryReads';
+import { useAccount, useHasServer } from '../../hooks/useAccount';
 import { useFinishOnboarding } from '../../hooks/useFinishOnboarding';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactNode {
   const finish = useFinishOnboarding();
+  const hasServer = useHasServer();
+  const account = useAccount();
   const [kana, kanji] = useCharacters('あ山').data ?? [];
   return (
     <BarePage>
@@ -48,6 +51,13 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       </Scroll>
       <Footer>
         <ButtonRow>
+          {hasServer && !account && (
+            <Button
+              kind="plain"
+              label="Sign in to sync"
+              onPress={() => navigation.navigate('SignIn')}
+            />
+          )}
           <Button kind="plain" label="Skip for now" onPress={finish} />
         </ButtonRow>
       </Footer>

@@ -11,12 +11,25 @@ export class Shelf<Row> {
     private readonly check: Check<Row>,
   ) {}
 
+  keys(): string[] {
+    return this.keysUnder(this.prefix);
+  }
+
   all(): Row[] {
-    return this.readEach(this.cabinet.keys(this.prefix));
+    return this.getEach(this.keys());
   }
 
   get(key: string): Row | undefined {
     return this.cabinet.read(this.prefix + key, this.check);
+  }
+
+  getEach(keys: string[]): Row[] {
+    return keys.map(key => this.get(key)).filter(row => row !== undefined);
+  }
+
+  /** Whether this is still the stored copy of the row. */
+  holds(row: Row): boolean {
+    return JSON.stringify(this.get(this.keyOf(row))) === JSON.stringify(row);
   }
 
   put(row: Row): void {
@@ -28,26 +41,28 @@ export class Shelf<Row> {
     this.cabinet.removeAll(UNSENT + this.prefix);
   }
 
-  unsent(): Row[] {
-    const marks = this.cabinet.keys(UNSENT + this.prefix);
-    return this.readEach(marks.map(mark => mark.slice(UNSENT.length)));
+  unsentKeys(): string[] {
+    return this.keysUnder(UNSENT + this.prefix);
+  }
+
+  /** A kill can leave a mark whose row was never written, which does not count. */
+  isUnsent(key: string): boolean {
+    return this.cabinet.read(this.markOf(key), Boolean) === true && this.get(key) !== undefined;
   }
 
   markUnsent(row: Row): void {
-    this.cabinet.write(this.markOf(row), true);
+    this.cabinet.write(this.markOf(this.keyOf(row)), true);
   }
 
-  /** A row that changed while it was being sent keeps its mark. */
-  markSent(row: Row): void {
-    const unchanged = JSON.stringify(this.get(this.keyOf(row))) === JSON.stringify(row);
-    if (unchanged) this.cabinet.remove(this.markOf(row));
+  markSent(key: string): void {
+    this.cabinet.remove(this.markOf(key));
   }
 
-  private markOf(row: Row): string {
-    return UNSENT + this.prefix + this.keyOf(row);
+  private markOf(key: string): string {
+    return UNSENT + this.prefix + key;
   }
 
-  private readEach(keys: string[]): Row[] {
-    return keys.map(key => this.cabinet.read(key, this.check)).filter(row => row !== undefined);
+  private keysUnder(prefix: string): string[] {
+    return this.cabinet.keys(prefix).map(key => key.slice(prefix.length));
   }
 }
