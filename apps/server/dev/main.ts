@@ -1,8 +1,10 @@
 /** The server for development. Its mail goes to a local catcher, which prints the code. */
 import { startServer } from '../src/server';
 import { readSettings } from '../src/settings';
+import { startFakeProviders } from '../test/fakeProviders';
 import { startMailCatcher } from '../test/mailCatcher';
 import { ensureDatabase } from '../test/postgres';
+import { openSampleLearners, SAMPLE_TOKENS } from './sampleLearners';
 
 const DEV_DATABASE = 'fudemichi_dev';
 
@@ -32,8 +34,11 @@ async function main(): Promise<void> {
     DATABASE_URL: databaseUrl,
     SMTP_URL: mail.url,
   });
-  const app = await startServer(settings);
+  const providers = await startFakeProviders();
+  openSampleLearners(providers, Date.now());
+  const app = await startServer(settings, { providers });
   console.log(`The server is at ${app.listeningOrigin}. Sign-in codes will be printed here.`);
+  console.log(SAMPLE_TOKENS);
 }
 
 main().catch((error: Error) => {

@@ -2,11 +2,12 @@ import { Kysely, type Migration, Migrator, PostgresDialect, type Transaction } f
 import { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { type AccountTables, createAccountTables } from './accounts/tables';
+import { type ConnectionTables, createConnectionTables } from './connections/tables';
 import { createLimitTables, type LimitTables } from './limits/tables';
 import { createProgressTables, type ProgressTables } from './progress/tables';
 import { createPurchaseTables, type PurchaseTables } from './purchases/tables';
 
-type Tables = AccountTables & LimitTables & ProgressTables & PurchaseTables;
+type Tables = AccountTables & LimitTables & ProgressTables & ConnectionTables & PurchaseTables;
 
 export type Db = Kysely<Tables>;
 export type DbTransaction = Transaction<Tables>;
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '001_accounts': createAccountTables,
   '002_limits': createLimitTables,
   '003_progress': createProgressTables,
+  '004_connections': createConnectionTables,
   '005_purchases': createPurchaseTables,
 };
 

@@ -1,5 +1,8 @@
 import type { Logger } from 'pino';
 import { connectToMail, type Mailer } from './accounts/mail';
+import { type Importer, openImporter } from './connections/importing/importer';
+import { openSyncQueue, type SyncQueue } from './connections/syncQueue';
+import { LIVE_PROVIDERS, type Providers, providersWithout } from './connections/tools';
 import { connectToDatabase, type Db, migrate } from './database';
 import { createLog } from './log';
 import { type AppStore, connectToAppStore } from './purchases/apple';
@@ -13,6 +16,9 @@ export interface Dependencies {
   now(): number;
   db: Db;
   mailer: Mailer;
+  providers: Providers;
+  syncQueue: SyncQueue;
+  importer: Importer;
   /** Each is null when its settings are not given. */
   stores: { apple: AppStore | null; google: GooglePlay | null };
 }
@@ -21,13 +27,19 @@ export interface Dependencies {
 export interface Surroundings {
   log?: Logger;
   now?(): number;
+  providers?: Providers;
   /** Carries all requests to Google, whose library has a fixed address for signing in. */
   googleFetch?: typeof fetch;
 }
 
 export async function openDependencies(
   settings: Settings,
-  { log = createLog(settings.LOG_LEVEL), now = Date.now, googleFetch }: Surroundings,
+  {
+    log = createLog(settings.LOG_LEVEL),
+    now = Date.now,
+    providers = LIVE_PROVIDERS,
+    googleFetch,
+  }: Surroundings,
 ): Promise<Dependencies> {
   const db = connectToDatabase(settings.DATABASE_URL, log);
   await migrate(db);
@@ -36,9 +48,21 @@ export async function openDependencies(
     apple: connectToAppStore(settings),
     google: connectToGooglePlay(settings, log, googleFetch),
   };
-  return { settings, log, now, db, mailer, stores };
+  return {
+    settings,
+    log,
+    now,
+    db,
+    mailer,
+    stores,
+    providers: providersWithout(providers, settings.TOOLS_OFF),
+    syncQueue: await openSyncQueue(settings.DATABASE_URL, log),
+    importer: openImporter(),
+  };
 }
 
-export async function closeDependencies({ db }: Dependencies): Promise<void> {
+export async function closeDependencies({ db, syncQueue, importer }: Dependencies): Promise<void> {
+  await syncQueue.close();
+  await importer.close();
   await db.destroy();
 }

@@ -2,6 +2,7 @@ import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { requireSignIn } from './accounts/guard';
 import { accountRoutes, signInRoutes } from './accounts/routes';
+import { connectionRoutes } from './connections/routes';
 import {
   closeDependencies,
   type Dependencies,
@@ -43,6 +44,7 @@ function buildServer(dependencies: Dependencies): FastifyInstance {
     requireSignIn(signedIn, dependencies.db);
     signedIn.register(accountRoutes, dependencies);
     signedIn.register(progressRoutes, dependencies);
+    signedIn.register(connectionRoutes, dependencies);
   });
   return app;
 }

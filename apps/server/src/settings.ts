@@ -1,3 +1,4 @@
+import { toolSchema } from '@fudemichi/study';
 import { z } from 'zod';
 
 const SECRET_KEY_BYTES = 32;
@@ -19,6 +20,12 @@ const settingsSchema = z.object({
   LOG_LEVEL: z
     .enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent')
     .default('info'),
+  /** The study tools that are not to be called, with commas between, such as "bunpro". */
+  TOOLS_OFF: z
+    .string()
+    .transform(names => names.split(',').map(name => name.trim()))
+    .pipe(z.array(z.enum(toolSchema.options, 'must name tools, such as bunpro,jpdb')))
+    .default([]),
   /** The app's number in App Store Connect. */
   APPLE_APP_ID: wholeNumber.optional(),
   /** The paths of Apple's root certificates, with commas between. */

@@ -65,6 +65,8 @@ async function signIn(app: FastifyInstance, mail: MailCatcher, email: string): P
 /** The real server on a free local port, with a database and a mail catcher of its own. */
 export async function startTestServer({
   settings,
+  // No test may reach a real study tool.
+  providers = {},
   ...surroundings
 }: TestServerOptions = {}): Promise<TestServer> {
   const database = await createTestDatabase();
@@ -82,7 +84,12 @@ export async function startTestServer({
   const log = createLog('info', { write: line => logLines.push(line) });
   let timePassed = 0;
   const now = () => Date.now() + timePassed;
-  const app = await startServer(readSettings(environment), { ...surroundings, log, now });
+  const app = await startServer(readSettings(environment), {
+    ...surroundings,
+    providers,
+    log,
+    now,
+  });
   const db = connectToDatabase(environment.DATABASE_URL, log);
 
   return {

@@ -1,4 +1,5 @@
 import type { SignInReply, SignInRequest } from '@fudemichi/protocol';
+import { dropQueuedSyncs } from '../connections/connections';
 import type { Db } from '../database';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
@@ -44,10 +45,11 @@ export async function signIn(
 
 /** Every table of an account's data refers to `accounts` and goes with it. */
 export async function deleteAccount(
-  { db, settings }: Dependencies,
+  { db, settings, syncQueue }: Dependencies,
   accountId: string,
 ): Promise<void> {
   await db.transaction().execute(async trx => {
+    await dropQueuedSyncs(syncQueue, trx, accountId);
     const deleted = await trx
       .deleteFrom('accounts')
       .where('id', '=', accountId)

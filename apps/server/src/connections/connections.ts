@@ -6,14 +6,16 @@ import {
   TOOL_NAMES,
 } from '@fudemichi/protocol';
 import { timestamp, type Tool } from '@fudemichi/study';
+import { lockAccount } from '../accounts/lock';
 import type { DbTransaction } from '../database';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
 import { reviseToolExposures } from '../progress/toolExposures';
-import { sightedChanges, withdrawals } from './exposureChanges';
+import { sightedChanges, withdrawals, withoutOutdated } from './exposureChanges';
 import { type ConnectionKey, saveConnection, withConnection } from './rows';
 import { sealToken } from './sealedToken';
 import { failed, succeeded, syncing } from './states';
+import type { SyncQueue } from './syncQueue';
 import { TOOLS } from './tools';
 import { type Provider, providerClient, ProviderError } from './tools/providerClient';
 import type { ToolApi } from './tools/studyTool';
@@ -80,7 +82,7 @@ export async function connectFile(
   return withConnection(db, key, async locked => {
     await syncQueue.drop(locked.trx, locked.job_id);
     await reviseToolExposures(locked.trx, key.account_id, key.tool, stored =>
-      sightedChanges(key.tool, stored, matched.sightings, now()),
+      sightedChanges(key.tool, stored, withoutOutdated(stored, matched.sightings), now()),
     );
     return saveConnection(
       locked,
@@ -134,10 +136,11 @@ export function disconnect(
 
 /** For deleting an account. Its connections go with it by themselves, but their jobs do not. */
 export async function dropQueuedSyncs(
-  { syncQueue }: Pick<Dependencies, 'syncQueue'>,
+  syncQueue: SyncQueue,
   trx: DbTransaction,
   accountId: string,
 ): Promise<void> {
+  await lockAccount(trx, accountId);
   const rows = await trx
     .selectFrom('connections')
     .select('job_id')

@@ -45,25 +45,43 @@ function revised(
   };
 }
 
+function byItem(stored: Exposure[]): Map<string, Exposure> {
+  return new Map(stored.map(row => [row.item_id, row]));
+}
+
 /** The rows that the sightings add or change. */
-export function sightedChanges(
+export function* sightedChanges(
   tool: Tool,
   stored: Exposure[],
   sightings: Sighting[],
   now: number,
-): Exposure[] {
-  const storedOf = new Map(stored.map(row => [row.item_id, row]));
-  return sightings.flatMap(
-    sighting => revised(tool, storedOf.get(sighting.itemId), sighting, now) ?? [],
-  );
+): Generator<Exposure> {
+  const storedOf = byItem(stored);
+  for (const sighting of sightings) {
+    const row = revised(tool, storedOf.get(sighting.itemId), sighting, now);
+    if (row) yield row;
+  }
+}
+
+/** Yesterday's miss in one deck is not undone by another deck that last showed the item in May. */
+export function withoutOutdated(stored: Exposure[], sightings: Sighting[]): Sighting[] {
+  const storedOf = byItem(stored);
+  return sightings.filter(({ itemId, seenAt = 0 }) => {
+    const row = storedOf.get(itemId);
+    return !row || seenAt >= Date.parse(row.seen_at);
+  });
 }
 
 /** Removes the rows that are not among the sightings, such as those that a level reset locked. */
-export function withdrawals(stored: Exposure[], sightings: Sighting[], now: number): Exposure[] {
+export function* withdrawals(
+  stored: Exposure[],
+  sightings: Sighting[],
+  now: number,
+): Generator<Exposure> {
   const sighted = new Set(sightings.map(({ itemId }) => itemId));
-  return stored
-    .filter(row => !row.removed && !sighted.has(row.item_id))
-    .map(row => ({
+  for (const row of stored) {
+    if (row.removed || sighted.has(row.item_id)) continue;
+    yield {
       ...row,
       removed: true,
       seen_at: WITHDRAWN,
@@ -71,5 +89,6 @@ export function withdrawals(stored: Exposure[], sightings: Sighting[], now: numb
       wrong_at: null,
       due_at: null,
       updated_at: stampAfter(row, now),
-    }));
+    };
+  }
 }

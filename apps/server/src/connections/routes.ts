@@ -27,7 +27,7 @@ const EXPOSURES_IN_A_REPLY = 50;
 
 const params = z.object({ tool: toolSchema });
 
-type ToolRequest = FastifyRequest<{ Params: z.infer<typeof params> }>;
+type ToolRequest = FastifyRequest & { params: z.infer<typeof params> };
 
 function keyOf(request: ToolRequest): ConnectionKey {
   return { account_id: request.accountId, tool: request.params.tool };
@@ -37,8 +37,9 @@ function keyOf(request: ToolRequest): ConnectionKey {
 function connect(dependencies: Dependencies, request: ToolRequest): Promise<Connection> {
   const key = keyOf(request);
   if (request.isMultipart()) {
-    if (TOOLS[key.tool].readFile)
+    if (TOOLS[key.tool].readFile) {
       return withUpload(request, path => connectFile(dependencies, key, path));
+    }
     throw new ApiError(
       400,
       'needs_token',

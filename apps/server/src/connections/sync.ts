@@ -31,6 +31,8 @@ async function readTool(
   try {
     const client = providerClient(provider, api.headers(token));
     const { memory, partial, stoppedBy, ...report } = await api.sync(client, row.memory, now());
+    // Rows of which none can be read must not pass for an account that was emptied.
+    if (report.studied.length === 0 && report.unfamiliar > 0) return { trouble: 'changed' };
     return {
       read: { ...(await importer.match(report)), memory, partial },
       trouble: stoppedBy?.trouble,
@@ -56,11 +58,11 @@ async function record(
 ): Promise<unknown> {
   const { trx, key, body } = locked;
   if (read) {
-    await reviseToolExposures(trx, key.account_id, key.tool, stored => [
-      ...sightedChanges(key.tool, stored, read.sightings, now),
+    await reviseToolExposures(trx, key.account_id, key.tool, function* (stored) {
+      yield* sightedChanges(key.tool, stored, read.sightings, now);
       // Only a whole reading shows that an item has left the tool.
-      ...(read.partial ? [] : withdrawals(stored, read.sightings, now)),
-    ]);
+      if (!read.partial) yield* withdrawals(stored, read.sightings, now);
+    });
   }
   const memory = read?.memory;
   if (!trouble) return saveConnection(locked, succeeded(body, read, now), { memory, job_id: null });

@@ -12,6 +12,7 @@ export interface Card {
   /** Also the time at which the note was made. */
   noteId: number;
   type: number;
+  queue: number;
   interval: number;
   due: number;
   answeredAt: number | null;

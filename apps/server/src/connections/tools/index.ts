@@ -21,3 +21,9 @@ export const LIVE_PROVIDERS: Providers = {
   jpdb: { url: 'https://jpdb.io/api/v1/', pauseMs: 350, timeoutMs },
   renshuu: { url: 'https://api.renshuu.org/v1/', pauseMs: 1000, timeoutMs },
 };
+
+export function providersWithout(providers: Providers, toolsOff: Tool[]): Providers {
+  const left = { ...providers };
+  for (const tool of toolsOff) delete left[tool];
+  return left;
+}

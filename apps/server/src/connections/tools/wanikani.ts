@@ -44,7 +44,8 @@ type Dated<Row> = Row & { updatedAt: number };
 /** Our copy of one of WaniKani's collections, by id, as of `cursor`. */
 interface Copy<Row> {
   cursor: string | null;
-  rows: Record<number, Dated<Row>>;
+  /** Null for a row of a shape that we do not know. */
+  rows: Record<number, Dated<Row> | null>;
 }
 
 interface Memory {
@@ -63,7 +64,13 @@ async function catchUp<Row>(
   const pageSchema = z.object({
     pages: z.object({ next_url: z.url().nullable() }),
     data_updated_at: z.string().nullable(),
-    data: z.array(z.object({ id: z.int(), data_updated_at: isoTimeSchema, data: collection.row })),
+    data: z.array(
+      z.object({
+        id: z.int(),
+        data_updated_at: isoTimeSchema,
+        data: collection.row.nullable().catch(null),
+      }),
+    ),
   });
   const query = new URLSearchParams(collection.filters);
   if (copy.cursor) query.set('updated_after', copy.cursor);
@@ -77,7 +84,7 @@ async function catchUp<Row>(
     visited.add(next);
     const page: z.infer<typeof pageSchema> = await client.get(next, pageSchema);
     for (const { id, data, data_updated_at } of page.data) {
-      rows[id] = { ...data, updatedAt: data_updated_at };
+      rows[id] = data ? { ...data, updatedAt: data_updated_at } : null;
     }
     // The first page's time, or a review done while we page could fall behind the cursor.
     cursor ??= page.data_updated_at;
@@ -136,10 +143,16 @@ async function sync(
     known?.statistics,
   );
 
-  const statisticOf = new Map(Object.values(statistics.rows).map(row => [row.subject_id, row]));
+  const statisticOf = new Map(
+    Object.values(statistics.rows).flatMap(row => (row ? [[row.subject_id, row]] : [])),
+  );
   const studied: Studied[] = [];
   let unfamiliar = 0;
   for (const assignment of Object.values(assignments.rows)) {
+    if (!assignment) {
+      unfamiliar += 1;
+      continue;
+    }
     const { subject_id, subject_type, hidden, started_at } = assignment;
     if (subject_type === 'radical' || hidden || started_at === null) continue;
     const kind = KINDS.get(subject_type);
