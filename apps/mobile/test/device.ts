@@ -1,7 +1,6 @@
 import { openDictionary } from '@fudemichi/sqlite/node';
+import { installLearner } from '../dev/learners/install';
 import { fakeDevice, type FakeDevice } from '../dev/standIns/fakeDevice';
-import { saveChanges } from '../src/store/learner';
-import { onboardingFinished } from '../src/store/onboarded';
 import { openStore } from '../src/store/store';
 
 export const NOON = Date.parse('2027-03-10T12:00:00Z');
@@ -25,9 +24,7 @@ export function freshDevice(parts: Partial<FakeDevice> = {}) {
 /** A device past Onboarding, holding the given progress, exposures and sessions. */
 export function deviceWith(rows = {}, parts: Partial<FakeDevice> = {}) {
   const device = freshDevice(parts);
-  const store = openStore(device);
-  store.dispatch(onboardingFinished());
-  store.dispatch(saveChanges(rows));
+  installLearner(device, rows);
   return device;
 }
 

@@ -9,7 +9,7 @@ import { TileRow } from './TileGrid';
 interface Props<Cell> {
   cells: readonly Cell[];
   /** Cells with the same heading stand together under it. */
-  headingOf(cell: Cell): string;
+  headingOf(cell: NoInfer<Cell>): string;
   renderTile(cell: Cell): ReactNode;
   tileWidth?: number;
   header?: ReactElement;

@@ -1,0 +1,28 @@
+import { test as base } from '@playwright/test';
+import { startTestServer } from '../../../server/test/testServer';
+import { servePreview } from './servePreview';
+
+/** Gives each test the built preview, with the real server behind it. */
+export const test = base.extend({
+  server: [
+    // Playwright reads a fixture's needs from this pattern, and this one has none.
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const server = await startTestServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+  site: [
+    async ({ server }, provide) => {
+      const site = await servePreview(server.url);
+      await provide(site);
+      await site.stop();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ site }, provide) => provide(site.url),
+});
+
+export { expect } from '@playwright/test';
