@@ -26,7 +26,7 @@ const RESPELLINGS: [RegExp, string][] = [
   [/m(?=[bpm])/g, 'n'], // shimbun
   [/tch/g, 'cch'], // matcha
   [/dzu/g, 'du'], // tsudzuku
-  [/n[’ ]/g, "n'"],
+  [/n[-’ ]/g, "n'"], // kin-en
   [/nn(?![aiueoy])'?/g, "n'"], // konnnichiha
   [/ /g, ''],
 ];

@@ -38,13 +38,20 @@ const ACTION_ROWS: Row[] = [
 ];
 
 /** Nobody does these on purpose, so できられる and 見えろ are not Japanese. */
-const STATE_VERBS = /(でき|出来|見え|聞こえ|要)る$/;
+const STATE_VERBS = /(でき|出来|見え|聞こえ|要|ござ|御座)る$/;
+
+/** 分かる already means "can understand", and 分かれる is another verb. */
+const UNDERSTAND = /(分か|解|判)る$/;
+
+/** 愛する borrows endings from 愛す: 愛さない. After a kanji read with a last っ or ん, する does not. */
+const STRICT_SURU = /[察達発接罰熱決脱徹屈失逸欲律喫滅没絶圧列反関面瀕冠扮存産偏]する$/;
 
 function rowsFor(word: string, wordClass: WordClass): Row[] {
   if (wordClass === 'v5r-i' || STATE_VERBS.test(word)) return STATE_ROWS;
   // The command of a respectful verb, such as ください, is already polite.
   if (wordClass === 'v5aru') return [...STATE_ROWS, ['Command', ['command']]];
-  return [...STATE_ROWS, ...ACTION_ROWS];
+  const hasPotential = !UNDERSTAND.test(word) && !STRICT_SURU.test(word);
+  return [...STATE_ROWS, ...ACTION_ROWS].filter(([label]) => hasPotential || label !== 'Potential');
 }
 
 /** The standard endings that have these names. "Polite" goes wherever the grammar puts it. */
@@ -60,7 +67,7 @@ function writeEndings(stage: Stage, names: string[]): string | null {
 }
 
 export function conjugationTable(word: string, wordClass: WordClass): ConjugationRow[] {
-  const stem = stemOf(word, wordClass);
+  const stem = stemOf(word, STRICT_SURU.test(word) ? 'vs-i' : wordClass);
   if (!stem) return [];
   const isAru = wordClass === 'v5r-i';
 
