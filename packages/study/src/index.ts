@@ -1,4 +1,5 @@
 export * from './answers';
+export * from './backup';
 export * from './dailyLimit';
 export * from './exposures';
 export * from './items';

@@ -1,5 +1,6 @@
 /** Which of two copies of a row to keep. Each rule gives back `ours` itself when nothing changes. */
-import type { ItemProgress, Session } from './records';
+import { exposureKey } from './exposures';
+import type { ItemProgress, LearnerRows, Session } from './records';
 import { stampAfter } from './time';
 
 export function laterOf<Row extends { updated_at: string }>(ours: Row, theirs: Row): Row {
@@ -27,4 +28,35 @@ export function betterPractised(
   const later = laterOf(ours, theirs);
   if (lead === 0) return later;
   return { ...(lead > 0 ? ours : theirs), updated_at: stampAfter(later, now) };
+}
+
+function changedBy<Row>(
+  ours: Row[],
+  theirs: Row[],
+  keyOf: (row: Row) => string,
+  keep: (ours: Row, theirs: Row) => Row,
+): Row[] {
+  const stored = new Map(ours.map(row => [keyOf(row), row]));
+  const changed = new Map<string, Row>();
+  for (const row of theirs) {
+    const key = keyOf(row);
+    const own = changed.get(key) ?? stored.get(key);
+    const kept = own ? keep(own, row) : row;
+    if (kept !== own) changed.set(key, kept);
+  }
+  return [...changed.values()];
+}
+
+/** The rows to store so that `ours` takes in a history that it never met. */
+export function rowsToTakeIn(ours: LearnerRows, theirs: LearnerRows, now: number): LearnerRows {
+  return {
+    progress: changedBy(
+      ours.progress,
+      theirs.progress,
+      row => row.item_id,
+      (own, other) => betterPractised(own, other, now),
+    ),
+    exposures: changedBy(ours.exposures, theirs.exposures, exposureKey, laterOf),
+    sessions: changedBy(ours.sessions, theirs.sessions, row => row.id, fullerSession),
+  };
 }

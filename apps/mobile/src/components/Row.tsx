@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
+import { ActivityIndicator, View, type AccessibilityProps } from 'react-native';
 import type { ColorRole } from '../theme/tokens';
+import { useColors } from '../theme/colors';
 import { ChevronRightIcon, type LucideIcon } from './icons';
 import { Pictogram } from './Pictogram';
 import { Tappable } from './Tappable';
@@ -18,6 +19,8 @@ export interface RowProps extends PropsWithChildren, AccessibilityProps {
   trailing?: ReactNode;
   /** A control of its own at the end, outside the row's own target. */
   control?: ReactNode;
+  /** Given for a row that does something in place. It has no chevron, and spins while it works. */
+  busy?: boolean;
   hairline?: boolean;
   onPress?(): void;
 }
@@ -31,14 +34,14 @@ export function Row({
   aside,
   trailing,
   control,
+  busy,
   hairline = true,
   onPress,
   children,
   ...accessibility
 }: RowProps): ReactNode {
-  const chevron = onPress && !aside && !control && (
-    <Pictogram icon={ChevronRightIcon} tone="soft-ink" />
-  );
+  const colors = useColors();
+  const leadsOn = onPress && !aside && !control && busy === undefined;
   const layout = 'min-h-row flex-1 flex-row items-center gap-3 py-3';
   const content = (
     <>
@@ -56,13 +59,14 @@ export function Row({
         </View>
         {aside}
       </View>
-      {trailing === undefined ? chevron : trailing}
+      {trailing === undefined && leadsOn && <Pictogram icon={ChevronRightIcon} tone="soft-ink" />}
+      {busy ? <ActivityIndicator color={colors['soft-ink']} /> : trailing}
     </>
   );
   return (
     <View className={`flex-row items-center ${hairline ? 'border-b border-hairline' : ''}`}>
       {onPress ? (
-        <Tappable className={layout} onPress={() => onPress()} {...accessibility}>
+        <Tappable aria-busy={busy} className={layout} onPress={() => onPress()} {...accessibility}>
           {content}
         </Tappable>
       ) : (

@@ -40,3 +40,6 @@ export { default as Volume2Icon } from 'lucide-react-native/icons/volume-2';
 export { default as WatchIcon } from 'lucide-react-native/icons/watch';
 export { default as XIcon } from 'lucide-react-native/icons/x';
 export { default as KeyboardIcon } from 'lucide-react-native/icons/keyboard';
+export { default as ClockIcon } from 'lucide-react-native/icons/clock';
+export { default as BookOpenIcon } from 'lucide-react-native/icons/book-open';
+export { default as ExternalLinkIcon } from 'lucide-react-native/icons/external-link';

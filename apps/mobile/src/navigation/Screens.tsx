@@ -22,7 +22,10 @@ import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { SessionSetupScreen } from '../screens/practice/SessionSetupScreen';
 import { SummaryScreen } from '../screens/practice/SummaryScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { CreditsScreen } from '../screens/settings/CreditsScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
 import { withAccountWork } from './AccountWork';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
@@ -57,6 +60,7 @@ export function Screens(): ReactNode {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen name="Upgrade" component={UpgradeScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Character" component={CharacterScreen} />
         <Stack.Screen name="Word" component={WordScreen} />
@@ -66,6 +70,8 @@ export function Screens(): ReactNode {
         <Stack.Screen name="ExposureSource" component={ExposureSourceScreen} />
         <Stack.Screen name="AddExposure" component={AddExposureScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignInCode" component={CodeScreen} />
       </Stack.Navigator>

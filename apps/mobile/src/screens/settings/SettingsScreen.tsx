@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { Page } from '../../components/Page';
 import { Scroll } from '../../components/Scroll';
+import { AboutSection } from './components/AboutSection';
+import { AccountSection } from './components/AccountSection';
 import { AppearanceSection } from './components/AppearanceSection';
+import { DataSection } from './components/DataSection';
+import { PurchaseSection } from './components/PurchaseSection';
+import { ReminderSection } from './components/ReminderSection';
 import { WritingSection } from './components/WritingSection';
 
 export function SettingsScreen(): ReactNode {
@@ -9,7 +14,12 @@ export function SettingsScreen(): ReactNode {
     <Page title="Settings">
       <Scroll>
         <WritingSection />
+        <ReminderSection />
         <AppearanceSection />
+        <AccountSection />
+        <PurchaseSection />
+        <DataSection />
+        <AboutSection />
       </Scroll>
     </Page>
   );

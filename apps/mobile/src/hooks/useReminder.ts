@@ -1,0 +1,72 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+import { oneAtATime } from '../lib/turnTaking';
+import { useSetting } from './useAppStore';
+import { useOnOpen } from './useOnOpen';
+import { useServices } from './useServices';
+import { useToast } from './useToast';
+
+const MESSAGE = { title: 'Fudemichi', body: 'A quiet moment to write, if you feel like it.' };
+const FIRST_TIME = '19:00';
+
+function usePermission(): UseQueryResult<boolean> {
+  const { reminder } = useServices();
+  return useQuery({
+    queryKey: ['notifications allowed'],
+    queryFn: () => reminder.isAllowed(),
+    networkMode: 'always',
+  });
+}
+
+/** Keeps the system's schedule in step with the setting, the permission and the time zone. */
+export function useReminderUpkeep(): void {
+  const { reminder } = useServices();
+  const toast = useToast();
+  const [time] = useSetting('reminder_time');
+  const { data: allowed, refetch } = usePermission();
+  // Scheduling takes several calls, and must not end after a cancel that was asked for later.
+  const [inTurn] = useState(oneAtATime);
+
+  useOnOpen(refetch);
+  useOnOpen(
+    useCallback(() => {
+      inTurn(async () => {
+        if (time === null) await reminder.cancel();
+        else if (allowed) await reminder.schedule(time, MESSAGE);
+      }).catch(() => toast('The reminder could not be changed. Try again in Settings.'));
+    }, [inTurn, reminder, toast, time, allowed]),
+  );
+}
+
+interface ReminderSetting {
+  time: string | null;
+  setTime(time: string): void;
+  switchTo(on: boolean): void;
+  /** The time is saved, but the system will not show the reminder. */
+  blocked: boolean;
+  openSystemSettings(): void;
+}
+
+export function useReminderSetting(): ReminderSetting {
+  const { reminder } = useServices();
+  const [time, setTime] = useSetting('reminder_time');
+  const { data: allowed, refetch } = usePermission();
+  const [asking, setAsking] = useState(false);
+
+  const askPermission = async (): Promise<void> => {
+    setAsking(true);
+    await reminder.askPermission();
+    await refetch();
+  };
+
+  return {
+    time,
+    setTime,
+    switchTo(on) {
+      setTime(on ? FIRST_TIME : null);
+      if (on) void askPermission().finally(() => setAsking(false));
+    },
+    blocked: time !== null && allowed === false && !asking,
+    openSystemSettings: () => reminder.openSystemSettings(),
+  };
+}
