@@ -17,9 +17,14 @@ export const mergeProgress: MergeRule<ItemProgress> = (stored, sent, now) => {
   return stored ? laterOf(stored, capped) : capped;
 };
 
+const answersIn = (row: ItemProgress): number => row.correct + row.wrong;
+
 export const mergeFirstProgress: MergeRule<ItemProgress> = (stored, sent, now) => {
   const capped = capProgress(sent, stampAfter(stored, now));
-  return stored ? betterPractised(stored, capped, now) : capped;
+  if (!stored) return capped;
+  // It wins everywhere as it is. A new stamp would only beat an answer waiting on an offline phone.
+  const leadsBothWays = laterOf(stored, capped) === stored && answersIn(stored) > answersIn(capped);
+  return leadsBothWays ? stored : betterPractised(stored, capped, now);
 };
 
 /** A tool may change a row, say its due time, while the row's removal waits on an offline phone. */

@@ -118,6 +118,15 @@ describe('on a first sync', () => {
 
     expect((await pull()).progress).toMatchObject([{ correct: 40 }]);
   });
+
+  test('an older, lesser row does not cost another device the answer that it has yet to send', async () => {
+    await push({ progress: [aProgressRow({ correct: 40, updated_at: TUESDAY })] });
+    await push({ progress: [aProgressRow({ correct: 1, updated_at: MONDAY })], first_sync: true });
+
+    await push({ progress: [aProgressRow({ correct: 41, updated_at: WEDNESDAY })] });
+
+    expect((await pull()).progress).toMatchObject([{ correct: 41 }]);
+  });
 });
 
 describe('sessions', () => {
