@@ -1,10 +1,10 @@
 export { distance, resample, type Point, type Stroke } from './geometry';
-export { judgeStroke } from './judge';
-export { modelOf, type Model } from './model';
-export type { Placement } from './placement';
-export { HINTS, type Reason, type Verdict } from './verdict';
-export * from './writing';
+export { placementOf, type Guide } from './judge/attempt';
+export type { Placement } from './judge/placement';
+export { HINTS } from './judge/verdict';
 export { findLookAlike } from './lookAlike';
+export { modelOf, type Model } from './model';
 export { packStrokes } from './packStrokes';
 export { recognise } from './search/recognise';
 export { sketchOf, type Sketch } from './search/sketch';
+export * from './writing';

@@ -1,21 +1,16 @@
 import type { Stroke } from './geometry';
-import { judgeStroke } from './judge';
+import type { Guide, Sheet } from './judge/attempt';
+import { judgeStroke } from './judge/judge';
+import { traceOfTouch } from './judge/trace';
+import type { Reason } from './judge/verdict';
 import type { Model } from './model';
-import { AS_THE_GUIDE, type Placement } from './placement';
-import type { Reason } from './verdict';
 
 const TRIES_A_STROKE = 3;
 
-export type Guide = 'outline' | 'firstStroke' | 'none';
-
 /** One character, being written. */
-export interface Writing {
-  model: Model;
-  guide: Guide;
+export interface Writing extends Sheet {
   /** The accepted strokes, as they were drawn. */
   ink: Stroke[];
-  /** Whether the expected stroke is being shown. */
-  revealed: boolean;
   /** Failed tries at the expected stroke. */
   failedTries: number;
   /** The strokes that had to be revealed, numbered from 0. Any makes the character wrong. */
@@ -29,6 +24,7 @@ export function startWriting(model: Model, guide: Guide): Writing {
     model,
     guide,
     ink: [],
+    traces: [],
     revealed: false,
     failedTries: 0,
     missedStrokes: [],
@@ -44,10 +40,6 @@ export function triesLeft({ revealed, failedTries }: Writing): number {
   return revealed ? 0 : TRIES_A_STROKE - failedTries;
 }
 
-export function placementOf(_writing: Writing): Placement {
-  return AS_THE_GUIDE;
-}
-
 /** Shows the expected stroke, which the learner still has to trace. */
 export function revealStroke(writing: Writing): Writing {
   if (writing.revealed || isFinished(writing)) return writing;
@@ -60,7 +52,8 @@ export function drawStroke(writing: Writing, drawn: Stroke): Writing {
   const verdict = judgeStroke(writing, drawn);
   if (verdict.accepted) {
     const ink = [...writing.ink, drawn];
-    return { ...writing, ink, revealed: false, failedTries: 0, refusal: null };
+    const traces = [...writing.traces, traceOfTouch(drawn)];
+    return { ...writing, ink, traces, revealed: false, failedTries: 0, refusal: null };
   }
   // Whoever joins up さ has learnt it from print, and has not forgotten it.
   const failedTries = writing.failedTries + (verdict.reason === 'printedShape' ? 0 : 1);
