@@ -2,8 +2,9 @@ import { openDictionary } from '@fudemichi/sqlite/node';
 import { installLearner } from '../dev/learners/install';
 import { fakeDevice, type FakeDevice } from '../dev/standIns/fakeDevice';
 import { openStore } from '../src/store/store';
+import { NOON } from './rows';
 
-export const NOON = Date.parse('2027-03-10T12:00:00Z');
+export { NOON };
 
 let opened;
 export const dictionary = () => (opened ??= openDictionary());
