@@ -1,55 +1,17 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, timestamp } from '@fudemichi/study';
+import { DAY_MS, HOUR_MS, timestamp } from '@fudemichi/study';
 import fc from 'fast-check';
-import { randomUUID } from 'node:crypto';
-import { unlockGranted } from '../src/store/entitlement';
+import { lookForUnlock } from '../src/store/entitlement';
 import { clearLearner, saveChanges } from '../src/store/learner';
 import { beginSession, selectAllowance } from '../src/store/practice';
-import { openStore } from '../src/store/store';
-import { linkWatch } from '../src/store/watch/link';
-import { deviceWith, dictionary, NOON, storedOn } from '../test/device';
-import { daysAgo, progressRow } from '../test/rows';
-
-const AN_HOUR_AGO = NOON - HOUR_MS;
-
-const writtenDaysAgo = (itemId, days) => progressRow(itemId, { last_reviewed: daysAgo(days) });
-const answer = (itemId, fields = {}) => ({ itemId, correct: true, at: AN_HOUR_AGO, ...fields });
-
-const watchSession = (fields = {}) => ({
-  version: 1,
-  epoch: 0,
-  id: randomUUID(),
-  date: '2027-03-10',
-  startedAt: AN_HOUR_AGO - MINUTE_MS,
-  itemIds: ['k_待'],
-  answers: [answer('k_待')],
-  ...fields,
-});
-
-let db;
-beforeAll(async () => {
-  db = await dictionary();
-  jest.useFakeTimers();
-});
-
-async function linkedPhone(progress = [writtenDaysAgo('k_待', 2)]) {
-  const device = deviceWith({ progress });
-  const store = openStore(device);
-  linkWatch(store, device, db);
-  await jest.runAllTimersAsync();
-  return {
-    device,
-    store,
-    stored: () => storedOn(device),
-    async receive(...sessions) {
-      sessions.forEach(session => device.watch.deliver(JSON.stringify(session)));
-      await jest.runAllTimersAsync();
-    },
-    async sentState() {
-      await jest.runAllTimersAsync();
-      return JSON.parse(device.watch.state);
-    },
-  };
-}
+import { deviceWith, dictionary, NOON } from '../test/device';
+import {
+  AN_HOUR_AGO,
+  answer,
+  launchLinked,
+  linkedPhone,
+  watchSession,
+  writtenDaysAgo,
+} from '../test/watch';
 
 async function literalsSent(phone) {
   return (await phone.sentState()).kanji.map(({ literal }) => literal).join('');
@@ -94,6 +56,7 @@ describe('the state sent to the watch', () => {
   });
 
   test('stays under 60 KB with the 20 kanji of most strokes and every receipt', async () => {
+    const db = await dictionary();
     const heaviest = await db.select(
       'SELECT literal FROM characters ORDER BY length(strokes) DESC LIMIT 25',
     );
@@ -136,7 +99,8 @@ describe('the state sent to the watch', () => {
   test('lifts the limit after a purchase', async () => {
     const phone = await linkedPhone();
 
-    phone.store.dispatch(unlockGranted('app.fudemichi.unlimited'));
+    phone.device.purchases.setOwned(true);
+    await phone.store.dispatch(lookForUnlock());
 
     expect((await phone.sentState()).unlimited).toBe(true);
   });
@@ -216,10 +180,9 @@ describe('a session from the watch', () => {
     const device = deviceWith();
     device.watch.deliver(JSON.stringify(watchSession()));
 
-    linkWatch(openStore(device), device, db);
-    await jest.runAllTimersAsync();
+    const phone = await launchLinked(device);
 
-    expect(storedOn(device).sessions).toHaveLength(1);
+    expect(phone.stored().sessions).toHaveLength(1);
   });
 
   test.each([
@@ -266,13 +229,20 @@ describe('a session from the watch', () => {
 
   test('stays with the native side while the disk is full', async () => {
     const phone = await linkedPhone();
-    jest.spyOn(phone.device.storage, 'set').mockImplementation(() => {
-      throw new Error('No space left');
-    });
+    phone.fillDisk();
 
     await phone.receive(watchSession());
 
     expect(await phone.device.watch.arrivals()).toHaveLength(1);
+  });
+
+  test('is not tried over and over while the disk is full', async () => {
+    const phone = await linkedPhone();
+    phone.fillDisk();
+
+    await phone.receive(watchSession());
+
+    expect(jest.getTimerCount()).toBe(0);
   });
 });
 

@@ -14,6 +14,7 @@ export const watchSlice = createSlice({
   initialState,
   reducers: {
     watchSessionReceived(watch, { payload }: PayloadAction<{ id: string; answers: number }>) {
+      if (watch.received[payload.id] === payload.answers) return;
       const received = { ...watch.received, [payload.id]: payload.answers };
       watch.received = Object.fromEntries(Object.entries(received).slice(-RECEIPTS_KEPT));
     },
