@@ -3,6 +3,7 @@ const { resolve } = require('node:path');
 const UNCOMPILED_PACKAGES = [
   '@react-native',
   'react-native',
+  '@notifee',
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',

@@ -72,6 +72,17 @@ test('every time of day comes within two days, in every zone', () => {
   );
 });
 
+test('a time just after midnight comes where the engine calls that hour 24', () => {
+  const { DateTimeFormat } = Intl;
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementationOnce((locale, options) =>
+      DateTimeFormat(locale, { ...options, hourCycle: 'h24' }),
+    );
+
+  expect(nextOccurrence('00:30', 0, 'UTC')).toBe(HOUR_MS / 2);
+});
+
 test('a time that no clock shows is refused', () => {
   expect(() => nextOccurrence('25:00', 0, 'UTC')).toThrow('"25:00" is not a time of day');
 });

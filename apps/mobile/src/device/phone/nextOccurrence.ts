@@ -8,13 +8,15 @@ const QUARTER_HOUR_MS = 15 * MINUTE_MS;
  * skips waits for the next day, and one that it repeats counts once.
  */
 export function nextOccurrence(time: string, now: number, timeZone: string): number {
-  const clockFace = new Intl.DateTimeFormat('en-GB', {
+  const clockFace = new Intl.DateTimeFormat('en-US', {
     timeZone,
     hour: '2-digit',
     minute: '2-digit',
     hourCycle: 'h23',
   });
-  const showsTime = (moment: number): boolean => clockFace.format(moment) === time;
+  // On Android, Hermes may call the hour after midnight 24, whatever cycle is asked for.
+  const showsTime = (moment: number): boolean =>
+    clockFace.format(moment).replace(/^24/, '00') === time;
 
   const pastTheHour = Number(time.slice(-2)) * MINUTE_MS;
   const first = Math.floor(now / HOUR_MS) * HOUR_MS - HOUR_MS + pastTheHour;
