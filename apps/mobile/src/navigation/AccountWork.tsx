@@ -1,11 +1,13 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { useToolSyncs } from '../hooks/useConnections';
 import { useReturnToSignIn } from '../hooks/useSignIn';
 import { useAutomaticSync } from '../hooks/useSync';
 
 /** Neither a sync nor the sign-in screen may break in on a learner who is writing. */
 function AccountWork({ isPractising }: { isPractising: boolean }): null {
   useAutomaticSync({ paused: isPractising });
+  useToolSyncs({ paused: isPractising });
   useReturnToSignIn({ paused: isPractising });
   return null;
 }

@@ -6,6 +6,8 @@ import { useAppStore } from '../hooks/useAppStore';
 import { useServices } from '../hooks/useServices';
 import { CodeScreen } from '../screens/account/CodeScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
+import { ConnectionScreen } from '../screens/connections/ConnectionScreen';
+import { ConnectionsScreen } from '../screens/connections/ConnectionsScreen';
 import { CharacterScreen } from '../screens/dictionary/CharacterScreen';
 import { PhraseScreen } from '../screens/dictionary/PhraseScreen';
 import { WordScreen } from '../screens/dictionary/WordScreen';
@@ -61,7 +63,12 @@ export function Screens(): ReactNode {
         />
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />
-        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen
+          name="Search"
+          component={SearchScreen}
+          // A stroke drawn from left to right must not swipe back.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Character" component={CharacterScreen} />
         <Stack.Screen name="Word" component={WordScreen} />
         <Stack.Screen name="Phrase" component={PhraseScreen} />
@@ -69,6 +76,8 @@ export function Screens(): ReactNode {
         <Stack.Screen name="Components" component={ComponentsScreen} />
         <Stack.Screen name="ExposureSource" component={ExposureSourceScreen} />
         <Stack.Screen name="AddExposure" component={AddExposureScreen} />
+        <Stack.Screen name="Connections" component={ConnectionsScreen} />
+        <Stack.Screen name="Connection" component={ConnectionScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

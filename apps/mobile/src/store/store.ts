@@ -12,6 +12,7 @@ import { createApi, type Api } from '../api/client';
 import type { Services } from '../device/services';
 import { oneAtATime, type TaskLine } from '../lib/turnTaking';
 import { accountSchema, accountSlice, tokenRefused } from './account/account';
+import { connectionsSlice, knownConnectionsSchema } from './connections';
 import { entitlementSchema, entitlementSlice } from './entitlement';
 import { learnerReducer, rowsStored } from './learner';
 import { onboardedSlice } from './onboarded';
@@ -28,6 +29,7 @@ import { watchSchema, watchSlice } from './watch/receipts';
 const reducer = combineSlices(
   { learner: learnerReducer },
   accountSlice,
+  connectionsSlice,
   entitlementSlice,
   onboardedSlice,
   sessionsByDateSlice,
@@ -40,6 +42,7 @@ const reducer = combineSlices(
 /** The slices that outlive a launch, each stored whole under its name. */
 const KEPT_SLICES: SliceSchemas<AppState> = {
   account: accountSchema,
+  connections: knownConnectionsSchema,
   entitlement: entitlementSchema,
   onboarded: z.boolean(),
   sessionsByDate: sessionsByDateSchema,

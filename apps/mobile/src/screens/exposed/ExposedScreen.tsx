@@ -1,6 +1,7 @@
 import type { ExposureFilter } from '@fudemichi/study';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { Footer } from '../../components/Footer';
@@ -10,7 +11,9 @@ import { Scroll } from '../../components/Scroll';
 import { TabPage } from '../../components/TabPage';
 import { useExposures } from '../../hooks/useExposures';
 import { groupedBy } from '../../lib/lists';
+import { LastSyncNote } from '../connections/components/Freshness';
 import { SourceSection } from './components/SourceSection';
+import { ConnectionsSection, FailedToolRows } from './components/ToolRows';
 
 const FILTERS = [
   { value: 'all', label: 'All' },
@@ -45,11 +48,16 @@ export function ExposedScreen(): ReactNode {
   return (
     <TabPage title="Exposed">
       <Scroll>
-        <Chips label="Show" options={FILTERS} chosen={filter} onChoose={setFilter} />
+        <View className="gap-3">
+          <Chips label="Show" options={FILTERS} chosen={filter} onChoose={setFilter} />
+          <LastSyncNote />
+        </View>
+        <FailedToolRows />
         {isEmpty && <Notice icon={EyeIcon} {...WHEN_EMPTY[filter]} />}
         {sources.map(([tool, own]) => (
           <SourceSection key={tool} tool={tool} filter={filter} exposures={own} />
         ))}
+        <ConnectionsSection />
       </Scroll>
       <Footer>
         <ButtonRow>

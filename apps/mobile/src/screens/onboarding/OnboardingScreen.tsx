@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Glyph } from '../../components/drawing/Glyph';
 import { Footer } from '../../components/Footer';
+import { LinkIcon } from '../../components/icons';
 import { Logo } from '../../components/Logo';
 import { BarePage } from '../../components/Page';
+import { GlyphSizedPictogram } from '../../components/Pictogram';
 import { Row } from '../../components/Row';
 import { Scroll } from '../../components/Scroll';
 import { Section } from '../../components/Section';
@@ -19,6 +21,10 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const hasServer = useHasServer();
   const account = useAccount();
   const [kana, kanji] = useCharacters('あ山').data ?? [];
+  const startWithTool = (): void => {
+    finish();
+    navigation.navigate('Connections');
+  };
   return (
     <BarePage>
       <Scroll>
@@ -43,9 +49,18 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
               leading={kanji && <Glyph shape={kanji} />}
               title="A kanji path"
               detail="By JLPT level or school year"
-              hairline={false}
+              hairline={hasServer}
               onPress={() => navigation.navigate('FirstKanjiPath')}
             />
+            {hasServer && (
+              <Row
+                leading={<GlyphSizedPictogram icon={LinkIcon} />}
+                title="Connect a study tool"
+                detail="Write what you meet there"
+                hairline={false}
+                onPress={startWithTool}
+              />
+            )}
           </View>
         </Section>
       </Scroll>

@@ -2,7 +2,11 @@ import type { RatedExposure } from '@fudemichi/study';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { useConnection } from '../../../hooks/useConnections';
 import { useExposedItems } from '../../../hooks/useExposures';
+import { useNow } from '../../../hooks/useNow';
+import { lastSyncInWords } from '../../../lib/connectionWording';
 import { sourceName } from '../../../lib/exposureWording';
 import type { Routes } from '../../../navigation/routes';
 import { RemovableExposure } from './RemovableExposure';
@@ -16,11 +20,20 @@ export function SourceSection({
 }: Routes['ExposureSource'] & { exposures: RatedExposure[] }): ReactNode {
   const navigation = useNavigation();
   const shown = useExposedItems(exposures, ITEMS_SHOWN);
+  const connection = useConnection(source.tool);
+  const now = useNow();
   const seeAll = { label: 'See all', onPress: () => navigation.navigate('ExposureSource', source) };
   if (shown.length === 0) return null;
   return (
     <Section
       title={sourceName(source.tool)}
+      aside={
+        connection?.last_sync && (
+          <Text type="small" tone="soft-ink">
+            {lastSyncInWords(connection, now)}
+          </Text>
+        )
+      }
       action={exposures.length > ITEMS_SHOWN ? seeAll : undefined}
     >
       {shown.map(exposed => (
