@@ -2,7 +2,7 @@
  * Furigana and word links are stored beside a text, without repeating it: each stretch is its length
  * and its label. The furigana of 食べる is "1た,2".
  */
-import type { FuriganaPart } from '@fudemichi/japanese';
+import { joinPlainParts, type FuriganaPart } from '@fudemichi/japanese';
 
 /** Where a word stands in a phrase. */
 export interface WordSpan {
@@ -42,4 +42,20 @@ export function unpackWordSpans(packed: string): WordSpan[] {
     end += length;
     return wordNumber ? [{ start, end, wordNumber }] : [];
   });
+}
+
+/** The furigana of one stretch of a text. */
+export function furiganaWithin(
+  { start, end }: Pick<WordSpan, 'start' | 'end'>,
+  parts: FuriganaPart[],
+): FuriganaPart[] {
+  let offset = 0;
+  return joinPlainParts(
+    parts.map(part => {
+      const text = part.text.slice(Math.max(0, start - offset), Math.max(0, end - offset));
+      offset += part.text.length;
+      // A reading such as きょう for 今日 cannot be shared out between its kanji.
+      return text === part.text ? part : { text };
+    }),
+  );
 }

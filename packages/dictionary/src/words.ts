@@ -18,6 +18,14 @@ const WORD_COLUMNS = `number, id, text, reading, furigana, common, senses -> '$[
 /** Too much for a list row, as in "cat (esp. the domestic cat, Felis catus)". */
 const LONG_ASIDE = / \((?:(?:esp|e\.g|i\.e|usu|incl|orig)\..*|[A-Z][a-z]+ [a-z]+\.?|.{28,})\)$/;
 
+/** Four jōyō kanji are missing from older fonts, so words are typed with another shape of them. */
+export const TYPED_SHAPES: Record<string, string | undefined> = {
+  𠮟: '叱',
+  剝: '剥',
+  塡: '填',
+  頰: '頬',
+};
+
 export async function wordsByNumber(
   db: Database,
   numbers: readonly number[],
@@ -41,7 +49,17 @@ export async function promptWords(
      WHERE literal IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(literals)],
   );
-  return new Map(rows.map(row => [row.literal, toWord(row)]));
+  return new Map(rows.map(row => [row.literal, speltWith(row.literal, toWord(row))]));
+}
+
+function speltWith(literal: string, word: Word): Word {
+  const typed = TYPED_SHAPES[literal];
+  if (!typed) return word;
+  const furigana = word.furigana.map(part => ({
+    ...part,
+    text: part.text.replace(typed, literal),
+  }));
+  return { ...word, furigana, text: furigana.map(part => part.text).join('') };
 }
 
 export function toWord({ id, text, reading, furigana, glosses, common }: WordRow): Word {

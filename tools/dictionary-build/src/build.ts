@@ -1,7 +1,7 @@
 import { SEAL } from '@fudemichi/dictionary';
 import { furiganaAligner } from '@fudemichi/japanese';
-import type { Connection } from '@fudemichi/sqlite';
-import { exportBytes, insertRows, openInMemory } from '@fudemichi/sqlite/node';
+import { asDatabase, type Connection } from '@fudemichi/sqlite';
+import { exportBytes, insertRows, openInMemory, reserveMemory } from '@fudemichi/sqlite/node';
 import { writeCharacterWords } from './characters/characterWords';
 import { writeComponents, writeRadicals } from './characters/components';
 import { listKanji } from './characters/kanjiList';
@@ -14,7 +14,7 @@ import { kanaPath } from './paths/kanaPath';
 import { kanjiPaths } from './paths/kanjiPaths';
 import { writePaths } from './paths/writePaths';
 import { countUses } from './phrases/linkedPhrase';
-import { linkOwnPhrases } from './phrases/ownPhrases';
+import { ownPhraseLinker, toUnlinkedPhrase } from './phrases/ownPhrases';
 import { linkTatoeba } from './phrases/tatoebaPhrases';
 import { numberPhrases, writePhrases } from './phrases/writePhrases';
 import { SCHEMA } from './schema';
@@ -27,14 +27,21 @@ import { readTable } from './sources/table';
 import { readTatoeba } from './sources/tatoeba';
 import { readWritten } from './sources/written';
 import { toHeadword } from './words/headwords';
+import { assignIds } from './words/ids';
+import { mendMisplacedIds } from './words/misplacedIds';
 import { rankWords, scoreWords } from './words/ranking';
 import { writeWords } from './words/writeWords';
+
+/** Room for the dictionary and for the copies that packing makes of it. */
+const SQLITE_MEMORY = 600e6;
 
 /** Builds the dictionary in memory, telling `announce` of each step, and returns the file's bytes. */
 export async function buildDictionary(
   sources: Sources,
   announce: (step: string) => void,
 ): Promise<Uint8Array> {
+  await reserveMemory(SQLITE_MEMORY);
+
   announce('Reading kanji and strokes');
   const written = await readWritten(sources.writtenFolder);
   const drawings = await readStrokes(sources.strokes);
@@ -46,10 +53,9 @@ export async function buildDictionary(
   const align = furiganaAligner(literal => readings.get(literal) ?? []);
 
   announce('Reading words');
-  const headwords = scoreWords(
-    (await readJmdict(sources.words)).map(toHeadword),
-    written.everydayWords,
-  );
+  const entries = await readJmdict(sources.words);
+  mendMisplacedIds(entries);
+  const headwords = scoreWords(entries.map(toHeadword), written.everydayWords);
   const own = checkOwnContent(written, kanji, headwords, align);
 
   announce('Reading sentences');
@@ -64,38 +70,40 @@ export async function buildDictionary(
   const radicalNames = await readTable(sources.radicals, ['radical', 'meaning']);
   const lookAlikeRows = await readTable(sources.lookAlikes, ['literal', 'look_alikes']);
   const lookAlikes = new Map(lookAlikeRows.map(row => [row.literal, row.look_alikes]));
-  const taught = [
-    ...kanaPath().units.flatMap(unit => unit.literals),
-    ...kanji.filter(isJoyo).map(each => each.literal),
-  ];
+  const joyo = kanji.filter(isJoyo).map(each => each.literal);
   writeCharacters(connection, { kanji, drawings, lookAlikes, summaries: own.kanjiSummaries });
   writeSketches(connection);
   writeRadicals(connection, kanji, radicalNames);
   writeComponents(connection, kanji, radicalNames);
-  writeSimilarGroups(connection, groupLookAlikes(taught, lookAlikes));
+  writeSimilarGroups(connection, groupLookAlikes(joyo, lookAlikes));
 
   announce('Writing words');
   const pitchOf = await readPitch(sources.pitch);
-  writeWords(connection, { words, summaries: own.wordSummaries, pitchOf, align });
-  writeCharacterWords(connection, words, align);
-
-  announce('Writing phrases and paths');
-  const phrases = numberPhrases([...linkOwnPhrases(own.phrases), ...tatoeba]);
-  writePhrases(connection, phrases, words);
-  writePaths(connection, [kanaPath(), ...kanjiPaths(kanji)], words, phrases);
+  const ids = assignIds(words);
+  writeWords(connection, { words, ids, summaries: own.wordSummaries, pitchOf, align });
+  writeCharacterWords(connection, kanji, words, align);
 
   announce('Indexing for search');
+  const phrases = numberPhrases([...own.phrases.map(toUnlinkedPhrase), ...tatoeba]);
   writeSearchIndex(connection, { kanji, words, phrases, align });
+
+  announce('Writing phrases and paths');
+  const linksOf = ownPhraseLinker(asDatabase(connection), ids.own);
+  for (const phrase of phrases.filter(each => each.quality === 'own')) {
+    phrase.links = await linksOf(phrase);
+  }
+  writePhrases(connection, phrases, words);
+  writePaths(connection, [kanaPath(), ...kanjiPaths(kanji)], words, phrases);
 
   announce('Packing');
   return pack(connection);
 }
 
-async function pack(connection: Connection): Promise<Uint8Array> {
+function pack(connection: Connection): Uint8Array {
   // VACUUM leaves no free page, so the seal's table goes at the very end of the file.
   connection.exec('VACUUM; CREATE TABLE seal (text TEXT NOT NULL)');
   insertRows(connection, 'seal', [{ text: SEAL }]);
-  const bytes = await exportBytes(connection);
+  const bytes = exportBytes(connection);
   connection.close();
   return bytes;
 }

@@ -14,6 +14,14 @@ export function indexBy<Key, Value>(
   return index;
 }
 
+/** Converts one value at a time, so that a table's rows are never all in memory together. */
+export function* mapLazily<Value, Result>(
+  values: Iterable<Value>,
+  convert: (value: Value) => Result,
+): Iterable<Result> {
+  for (const value of values) yield convert(value);
+}
+
 /** A copy, lowest cost first. Each cost is worked out once, and equal ones keep their order. */
 export function cheapestFirst<Value>(
   values: readonly Value[],

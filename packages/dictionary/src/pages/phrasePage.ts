@@ -1,8 +1,8 @@
-import { joinPlainParts, type FuriganaPart } from '@fudemichi/japanese';
+import type { FuriganaPart } from '@fudemichi/japanese';
 import type { Database } from '../database';
 import type { Phrase, Word } from '../entries';
 import { selectPhrases, toPhrase } from '../phrases';
-import { unpackWordSpans, type WordSpan } from '../spans';
+import { furiganaWithin, unpackWordSpans } from '../spans';
 import { wordsByNumber } from '../words';
 
 /** A word as it stands in a phrase: 待っています for 待つ. */
@@ -33,16 +33,4 @@ export async function phrasePage(db: Database, id: string): Promise<PhrasePage |
       return word ? [{ text, furigana: furiganaWithin(span, phrase.furigana), word }] : [];
     }),
   };
-}
-
-function furiganaWithin({ start, end }: WordSpan, parts: FuriganaPart[]): FuriganaPart[] {
-  let offset = 0;
-  return joinPlainParts(
-    parts.map(part => {
-      const text = part.text.slice(Math.max(0, start - offset), Math.max(0, end - offset));
-      offset += part.text.length;
-      // A reading such as きょう for 今日 cannot be shared out between its kanji.
-      return text === part.text ? part : { text };
-    }),
-  );
 }

@@ -19,6 +19,27 @@ const BROWSABLE_FROM = 5;
 /** KanjiVG draws these three radicals only in the shape that Japan uses. */
 const JAPANESE_SHAPES: Record<string, string | undefined> = { 戶: '戸', 辵: '辶', 靑: '青' };
 
+const MEAT_RADICAL = 130;
+
+/** Common components that KANJIDIC leaves unnamed, or names in a way that helps no learner. */
+const PLAIN_NAMES: Record<string, string | undefined> = {
+  '⻌': 'walk',
+  '⺕': 'snout',
+  '⺍': 'small',
+  𧘇: 'clothes',
+  龰: 'foot',
+  礻: 'altar',
+  攵: 'strike',
+  月: 'moon',
+  日: 'sun',
+  又: 'again',
+  里: 'village',
+  申: 'say',
+  寺: 'temple',
+  列: 'row',
+  且: 'also',
+};
+
 export function writeRadicals(
   connection: Connection,
   kanji: readonly ListedKanji[],
@@ -75,13 +96,23 @@ export function writeComponents(
   const kanjiParts = drawn.map(each => {
     const parts = new Map(mainParts(each.drawing?.parts).map(part => [part.element, part]));
     parts.delete(each.literal);
+    // One stroke that happens to have a name, as the 丿 of 爪 has, explains nothing by itself.
+    if ([...parts.values()].flatMap(part => part.strokes).length === 1) parts.clear();
     return {
       literal: each.literal,
       all_parts: [...new Set(elementsOf(each))].join(''),
-      main_parts: [...parts].map(([literal, part]) => ({ literal, meaning: meaningOf(part) })),
+      main_parts: [...parts].map(([literal, part]) => ({
+        literal,
+        meaning: isFlesh(part, each) ? 'flesh' : meaningOf(part),
+      })),
     };
   });
   insertRows(connection, 'kanji_parts', kanjiParts);
+}
+
+/** The 月 of 胸 and 腕 is a flattened 肉. */
+function isFlesh({ element }: NamedPart, host: ListedKanji): boolean {
+  return element === '月' && host.radical === MEAT_RADICAL;
 }
 
 /** A few elements have no code point, and go by a catalogue number such as CDP-8BC4. */
@@ -109,6 +140,7 @@ function componentMeanings(
   const radicals = new Map(radicalNames.map(name => [name.radical, name.meaning]));
 
   return ({ element, original = element }) =>
+    PLAIN_NAMES[element] ??
     everyday.get(element) ??
     radicals.get(element) ??
     everyday.get(original) ??

@@ -8,9 +8,9 @@ export interface ListedKanji extends Kanji {
   drawing: Drawing | undefined;
 }
 
-/** Names of radicals, "(kokuji)", powers of ten and the hours and signs of the old calendar. */
+/** Names of radicals, "Esq.", "(kokuji)", powers of ten and the old calendar's hours and signs. */
 const NOISE =
-  /\brad(ical|\.)\W.*\d|^\(kokuji\)$|\*\*|\d[AP]M|sign of (the \w+|Chinese zodiac)$|calendar sign/;
+  /\brad(ical|\.)\W.*\d|^[A-Z][a-z]+\.$|^\(kokuji\)$|\*\*|\d[AP]M|sign of (the \w+|Chinese zodiac)$|calendar sign/;
 
 const UNRANKED = 3000;
 

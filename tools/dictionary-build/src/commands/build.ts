@@ -1,5 +1,6 @@
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { BUILD_FOLDER, DOWNLOADS_FOLDER, findSources } from '../dataFiles';
+import { BUILD_FOLDER, DOWNLOADS_FOLDER, findSources, REPOSITORY } from '../dataFiles';
 import { refreshDictionary } from '../refresh';
 import { runCommand } from '../refusal';
 
@@ -10,5 +11,6 @@ runCommand(async () => {
       out: { type: 'string', default: BUILD_FOLDER },
     },
   });
-  await refreshDictionary(findSources(values.downloads), values.out, console.log);
+  const sources = findSources(resolve(REPOSITORY, values.downloads));
+  await refreshDictionary(sources, resolve(REPOSITORY, values.out), console.log);
 });

@@ -1,6 +1,7 @@
 import type { ListedKanji } from '../characters/kanjiList';
 import { indexBy } from '../lists';
 import { isJoyo } from '../sources/kanjidic';
+import { FIRST_UNITS } from './firstUnits';
 import type { PlannedPath, PlannedUnit } from './plan';
 
 const LARGEST_UNIT = 6;
@@ -29,21 +30,32 @@ export function kanjiPaths(kanji: readonly ListedKanji[]): PlannedPath[] {
       path('jlpt', `n${level}`, `JLPT N${level}`, each => each.jlpt === level),
     ),
     ...[1, 2, 3, 4, 5, 6].map(year =>
-      path('school', `${year}`, `Grade ${year}`, each => each.grade === year),
+      path('school', `${year}`, `School year ${year}`, each => each.grade === year),
     ),
     path('school', '7', 'Secondary school', each => each.grade === SECONDARY_GRADE),
   ];
 }
 
 function unitsOf(pathId: string, kanji: readonly ListedKanji[]): PlannedUnit[] {
+  const byTopic = Object.entries(FIRST_UNITS[pathId] ?? {}).flatMap(([section, units]) =>
+    units.map(([title, literals]) => ({ title, section, literals: [...literals] })),
+  );
+  const placed = new Set(byTopic.flatMap(unit => unit.literals));
+  const others = kanji.filter(each => !placed.has(each.literal));
+  return [...byTopic, ...unitsByShape(others)].map((unit, index) => ({
+    id: `${pathId}-${index + 1}`,
+    ...unit,
+  }));
+}
+
+function unitsByShape(kanji: readonly ListedKanji[]): Omit<PlannedUnit, 'id'>[] {
   // Fewest strokes first puts each component before what is built from it. Kanji with the same
   // radical then stand together, so that a unit repeats a shape.
   const ordered = [...kanji].sort((a, b) => a.strokeCount - b.strokeCount || a.radical - b.radical);
   const forNames = ordered.filter(each => !isJoyo(each));
   return [...sectionsOf(ordered.filter(isJoyo), ''), ...sectionsOf(forNames, 'For names: ')]
     .flatMap(section => evenShares(section.kanji).map(share => ({ section, share })))
-    .map(({ section, share }, index) => ({
-      id: `${pathId}-${index + 1}`,
+    .map(({ section, share }) => ({
       title: titleOf(share),
       section: section.heading,
       literals: share.map(each => each.literal),

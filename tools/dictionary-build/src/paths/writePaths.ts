@@ -3,14 +3,18 @@ import type { Connection } from '@fudemichi/sqlite';
 import { insertRows } from '@fudemichi/sqlite/node';
 import { indexBy } from '../lists';
 import type { NumberedPhrase } from '../phrases/writePhrases';
-import { isFitToOffer, isUnusual, standsByItself } from '../words/headwords';
+import type { Headword } from '../words/headwords';
 import type { RankedWord } from '../words/ranking';
+import { isPlain, standsByItself } from '../words/wordKinds';
 import type { PlannedPath, PlannedUnit } from './plan';
 
 const MOST_WORDS = 10;
 const MOST_PHRASES = 10;
 /** Longer ones are tiring to write one character at a time. */
 const LONGEST_PHRASE = 18;
+const WELL_KNOWN = 10_000;
+const DRAWL = /[ぁ-ゖ]ー/;
+const POLITE_ENDING = /(です|でした|ます|ました|ません|ましょう|ください)[かねよ]?。$/;
 
 /** `words` and `phrases` come best first. */
 export function writePaths(
@@ -24,9 +28,15 @@ export function writePaths(
     'paths',
     paths.map(({ id, series, title }) => ({ id, series, title })),
   );
-  const goodWords = words.filter(isWorthWriting);
+  const plainWords = words.filter(word => word.common && isPlain(word) && !DRAWL.test(word.text));
+  // 埋める is two words, but there is only one way to write it.
+  const byText = indexBy(plainWords.filter(isWorthWriting), word => [word.text]);
+  const goodWords = [...byText.values()].map(([word]) => word);
+  const vocabulary = new Set(plainWords);
   const goodPhrases = phrases.filter(
-    ({ quality, text }) => ['own', 'checked'].includes(quality) && text.length <= LONGEST_PHRASE,
+    phrase =>
+      phrase.text.length <= LONGEST_PHRASE &&
+      (phrase.quality === 'own' || isTextbookSentence(phrase, vocabulary)),
   );
 
   for (const [series, seriesPaths] of indexBy(paths, path => [path.series])) {
@@ -51,12 +61,24 @@ export function writePaths(
 }
 
 function isWorthWriting(word: RankedWord): boolean {
+  // In kana, or with a capital in English, a little-used word is mostly a plant, a place or a brand.
+  const mustBeWellKnown = isKana(word.text) || /^[A-Z]/.test(word.senses[0].glosses[0]);
   return (
-    word.common &&
-    word.text.length > 1 &&
-    standsByItself(word) &&
-    isFitToOffer(word) &&
-    !isUnusual(word)
+    word.text.length > 1 && standsByItself(word) && (!mustBeWellKnown || word.number <= WELL_KNOWN)
+  );
+}
+
+/** Tatoeba has slang, jokes and names. A polite sentence made only of plain words is safe to set. */
+function isTextbookSentence(
+  { text, quality, links }: NumberedPhrase,
+  vocabulary: ReadonlySet<Headword>,
+): boolean {
+  const lettersInWords = links.reduce((sum, link) => sum + link.end - link.start, 0);
+  return (
+    quality !== 'crude' &&
+    POLITE_ENDING.test(text) &&
+    lettersInWords === text.replace(/[、。]/g, '').length &&
+    links.every(link => vocabulary.has(link.word))
   );
 }
 

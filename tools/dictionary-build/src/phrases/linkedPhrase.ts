@@ -1,12 +1,11 @@
-import type { FuriganaPart } from '@fudemichi/japanese';
 import type { Headword } from '../words/headwords';
 
 export interface Link {
   start: number;
   end: number;
   word: Headword;
-  /** The phrase is known to be a good example of this word. */
-  checked: boolean;
+  /** The sense, counted from 1, that the phrase is known to be a good example of. */
+  checkedSense: number | null;
 }
 
 /** Best first. */
@@ -16,7 +15,8 @@ export interface LinkedPhrase {
   id: string;
   text: string;
   translation: string;
-  furigana: FuriganaPart[];
+  /** As `packFurigana` writes it. */
+  furigana: string;
   links: Link[];
   quality: (typeof QUALITIES)[number];
 }

@@ -1,14 +1,53 @@
 import { createHash } from 'node:crypto';
+import {
+  furiganaWithin,
+  packFurigana,
+  splitSentence,
+  unpackFurigana,
+  type Database,
+} from '@fudemichi/dictionary';
+import { hasKanji, toHiragana } from '@fudemichi/japanese';
+import { indexBy } from '../lists';
 import type { OwnPhrase } from '../ownContent';
-import type { LinkedPhrase } from './linkedPhrase';
+import type { Headword } from '../words/headwords';
+import type { Link, LinkedPhrase } from './linkedPhrase';
 
 const ID_LENGTH = 12;
 
-export function linkOwnPhrases(phrases: readonly OwnPhrase[]): LinkedPhrase[] {
-  return phrases.map(phrase => ({ ...phrase, id: idOf(phrase), quality: 'own', links: [] }));
+/** The id follows from the text alone, so a phrase may move between files or be translated anew. */
+export function toUnlinkedPhrase({ text, translation, furigana }: OwnPhrase): LinkedPhrase {
+  const id = `p_${createHash('sha256').update(text).digest('hex').slice(0, ID_LENGTH)}`;
+  return { id, text, translation, furigana: packFurigana(furigana), quality: 'own', links: [] };
 }
 
-/** It follows from the text alone, so a phrase may move between files or get a new translation. */
-function idOf({ text }: OwnPhrase): string {
-  return `p_${createHash('sha256').update(text).digest('hex').slice(0, ID_LENGTH)}`;
+/** Our own phrases have no index, so they are split as a pasted sentence is. */
+export function ownPhraseLinker(
+  db: Database,
+  ids: ReadonlyMap<Headword, string>,
+): (phrase: LinkedPhrase) => Promise<Link[]> {
+  const byId = new Map([...ids].map(([word, id]) => [id, word]));
+  const commonByText = indexBy(ids.keys(), word => (word.common ? [word.text] : []));
+
+  return async phrase => {
+    const parts = unpackFurigana(phrase.text, phrase.furigana);
+    return (await splitSentence(db, phrase.text)).flatMap(chip => {
+      const guess = byId.get(chip.word?.id ?? '');
+      if (!guess) return [];
+      const start = [...phrase.text].slice(0, chip.offset).join('').length;
+      const end = start + chip.text.length;
+
+      // The splitter cannot tell 方(かた) from 方(ほう), but the phrase comes with its reading.
+      const sounds = furiganaWithin({ start, end }, parts).map(part => part.reading ?? part.text);
+      const rivals = hasKanji(chip.text) ? [guess, ...(commonByText.get(guess.text) ?? [])] : [];
+      const word = rivals.find(each => canBeRead(each, sounds.join(''))) ?? guess;
+      return { start, end, word, checkedSense: null };
+    });
+  };
+}
+
+function canBeRead(word: Headword, sounds: string): boolean {
+  const conjugates = word.senses[0].partsOfSpeech.some(code => /^(v[15k]|adj-i)/.test(code));
+  return word.readings.some(({ text }) =>
+    toHiragana(sounds).startsWith(conjugates ? text.slice(0, -1) : text),
+  );
 }

@@ -1,3 +1,4 @@
+import { packFurigana } from '@fudemichi/dictionary';
 import {
   hasKanji,
   joinPlainParts,
@@ -5,13 +6,12 @@ import {
   type FuriganaPart,
 } from '@fudemichi/japanese';
 import type { Sentence } from '../sources/tatoeba';
-import { isCrude, type Headword } from '../words/headwords';
+import type { Headword } from '../words/headwords';
+import { isCrude, isCrudeEnglish } from '../words/wordKinds';
+import { withCounterSounds } from './counters';
 import type { Link, LinkedPhrase } from './linkedPhrase';
 import { wordMatcher } from './tatoebaWords';
 import { loadTokenizer } from './tokenizer';
-
-const CRUDE_ENGLISH =
-  /\b(fuck|shit|bitch|asshole|bastard|cunt|whore|slut|porn|masturbat|rap(e|ed|ist)\b|sex\b|penis|vagina|boobs|tits)/i;
 
 /** A sentence with a kanji that cannot be read is left out, since every phrase has furigana. */
 export async function linkTatoeba(
@@ -21,8 +21,9 @@ export async function linkTatoeba(
 ): Promise<LinkedPhrase[]> {
   const matchWord = wordMatcher(words, align);
   const tokenize = await loadTokenizer(align);
+  const crudeWords = new Set(words.filter(isCrude));
 
-  return sentences.flatMap(sentence => {
+  return sentences.flatMap((sentence): LinkedPhrase | [] => {
     const { text, translation } = sentence;
     const links: Link[] = [];
     const parts: FuriganaPart[] = [];
@@ -30,19 +31,30 @@ export async function linkTatoeba(
     for (const indexed of sentence.words) {
       const start = text.indexOf(indexed.surface, end);
       const match = matchWord(indexed);
-      if (start < 0 || !match) continue;
+      if (start < 0 || !match || splitsNumber(text[start - 1], indexed.surface)) continue;
       parts.push({ text: text.slice(end, start) }, ...match.furigana);
       end = start + indexed.surface.length;
-      links.push({ start, end, word: match.word, checked: indexed.checked });
+      const checkedSense = indexed.checked ? (indexed.sense ?? 1) : null;
+      links.push({ start, end, word: match.word, checkedSense });
     }
     parts.push({ text: text.slice(end) });
 
-    const furigana = joinPlainParts(
-      joinPlainParts(parts).flatMap(part => (isUnread(part) ? tokenize(part.text) : part)),
-    );
-    if (furigana.some(isUnread)) return [];
-    const quality = qualityOf(translation, links);
-    return { id: `p_t${sentence.id}`, text, translation, furigana, links, quality };
+    let furigana = joinPlainParts(parts);
+    if (furigana.some(isUnread)) {
+      furigana = joinPlainParts(
+        furigana.flatMap(part => (isUnread(part) ? tokenize(part.text) : part)),
+      );
+      if (furigana.some(isUnread)) return [];
+    }
+    const crude = isCrudeEnglish(translation) || links.some(link => crudeWords.has(link.word));
+    return {
+      id: `p_t${sentence.id}`,
+      text,
+      translation,
+      furigana: packFurigana(withCounterSounds(furigana)),
+      links,
+      quality: crude ? 'crude' : qualityOf(links),
+    };
   });
 }
 
@@ -50,7 +62,11 @@ function isUnread({ text, reading }: FuriganaPart): boolean {
   return !reading && hasKanji(text);
 }
 
-function qualityOf(translation: string, links: Link[]): LinkedPhrase['quality'] {
-  if (CRUDE_ENGLISH.test(translation) || links.some(link => isCrude(link.word))) return 'crude';
-  return links.some(link => link.checked) ? 'checked' : 'unchecked';
+/** The index takes the end of ２６００万人 for the word 万人 (ばんにん, everybody). */
+function splitsNumber(before: string | undefined, surface: string): boolean {
+  return surface.length > 1 && surface.startsWith('万') && /[\d０-９]/.test(before ?? '');
+}
+
+function qualityOf(links: Link[]): LinkedPhrase['quality'] {
+  return links.some(link => link.checkedSense) ? 'checked' : 'unchecked';
 }

@@ -1,4 +1,5 @@
 /** Ties the words of Tatoeba's index to entries, and reads each as it stands in its sentence. */
+import { isSearchOnly } from '@fudemichi/dictionary';
 import {
   conjugatedFurigana,
   hasKanji,
@@ -35,11 +36,13 @@ export function wordMatcher(
 }
 
 function misfit(word: Headword, { head, reading, sequence, sense }: IndexedWord): number {
-  const [firstForm] = [...word.spellings, ...word.readings];
+  // The index names a word by its first form, so a bare の is the particle and never 野.
+  const firstForm = [...word.spellings, ...word.readings].find(form => !isSearchOnly(form.tags));
   return (
-    (sequence && word.sequence !== sequence ? 8 : 0) +
-    (reading && !word.readings.some(({ text }) => text === reading) ? 4 : 0) +
-    (firstForm.text === head ? 0 : 2) +
+    (sequence && word.sequence !== sequence ? 16 : 0) +
+    (reading && !word.readings.some(({ text }) => text === reading) ? 8 : 0) +
+    (firstForm?.text === head ? 0 : 4) +
+    (isKana(head) && !isKana(word.text) ? 2 : 0) +
     (sense && word.senses.length < sense ? 1 : 0)
   );
 }

@@ -12,9 +12,16 @@ export async function loadTokenizer(
   const builder = kuromoji.builder({ dicPath: DICTIONARY_FOLDER });
   const tokenizer = await promisify(builder.build.bind(builder))();
 
-  return text =>
+  const read = (text: string): FuriganaPart[] =>
     tokenizer.tokenize(text).flatMap(({ surface_form: surface, reading }) => {
       const parts = hasKanji(surface) && reading ? align(surface, toHiragana(reading)) : null;
       return parts ?? [{ text: surface }];
     });
+
+  const known = new Map<string, FuriganaPart[]>();
+  return text => {
+    const parts = known.get(text) ?? read(text);
+    known.set(text, parts);
+    return parts;
+  };
 }

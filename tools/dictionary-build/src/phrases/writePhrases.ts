@@ -1,9 +1,10 @@
-import { packFurigana, packWordSpans } from '@fudemichi/dictionary';
+import { packWordSpans } from '@fudemichi/dictionary';
 import type { Connection } from '@fudemichi/sqlite';
 import { insertRows } from '@fudemichi/sqlite/node';
-import { cheapestFirst, indexBy } from '../lists';
-import { isCrude, type Headword } from '../words/headwords';
+import { cheapestFirst, indexBy, mapLazily } from '../lists';
+import type { Headword } from '../words/headwords';
 import type { RankedWord } from '../words/ranking';
+import { isCrude } from '../words/wordKinds';
 import { QUALITIES, type LinkedPhrase } from './linkedPhrase';
 
 export interface NumberedPhrase extends LinkedPhrase {
@@ -11,6 +12,8 @@ export interface NumberedPhrase extends LinkedPhrase {
 }
 
 const MOST_EXAMPLES = 30;
+/** Our own phrases are the easiest, but they are all short, so only a few lead. */
+const OWN_EXAMPLES_FIRST = 3;
 
 /** Best quality first, and short before long. Of two with the same text, the better is kept. */
 export function numberPhrases(phrases: readonly LinkedPhrase[]): NumberedPhrase[] {
@@ -28,17 +31,20 @@ export function writePhrases(
   words: readonly RankedWord[],
 ): void {
   const numbers = new Map<Headword, number>(words.map(word => [word, word.number]));
-  const rows = phrases.map(({ number, id, text, translation, furigana, quality, links }) => ({
-    number,
-    id,
-    text,
-    translation,
-    furigana: packFurigana(furigana),
-    written_by_ai: quality === 'own',
-    word_spans: packWordSpans(
-      links.map(({ start, end, word }) => ({ start, end, wordNumber: numbers.get(word) ?? 0 })),
-    ),
-  }));
+  const rows = mapLazily(
+    phrases,
+    ({ number, id, text, translation, furigana, quality, links }) => ({
+      number,
+      id,
+      text,
+      translation,
+      furigana,
+      written_by_ai: quality === 'own',
+      word_spans: packWordSpans(
+        links.map(({ start, end, word }) => ({ start, end, wordNumber: numbers.get(word) ?? 0 })),
+      ),
+    }),
+  );
   insertRows(connection, 'phrases', rows);
 
   const byWord = indexBy(phrases, phrase => phrase.links.map(link => link.word));
@@ -55,9 +61,17 @@ export function writePhrases(
   insertRows(connection, 'word_examples', examples);
 }
 
+/** A few of our own, then those checked for this word in the order of its senses, then the rest. */
 function bestExamples(word: Headword, phrases: readonly NumberedPhrase[]): NumberedPhrase[] {
-  const fitting = phrases.filter(phrase => phrase.quality !== 'crude' || isCrude(word));
-  const isChecked = ({ links }: LinkedPhrase): boolean =>
-    links.some(link => link.word === word && link.checked);
-  return cheapestFirst(fitting, phrase => (isChecked(phrase) ? 0 : 1)).slice(0, MOST_EXAMPLES);
+  const fitting = isCrude(word) ? phrases : phrases.filter(phrase => phrase.quality !== 'crude');
+  const senseShownBy = ({ links }: LinkedPhrase): number =>
+    links.find(link => link.word === word && link.checkedSense)?.checkedSense ?? 0;
+  const own = fitting.slice(0, OWN_EXAMPLES_FIRST).filter(phrase => phrase.quality === 'own');
+  const checked = fitting.filter(phrase => phrase.quality === 'checked' && senseShownBy(phrase));
+  const examples = new Set([
+    ...own,
+    ...cheapestFirst(checked, senseShownBy),
+    ...fitting.slice(0, MOST_EXAMPLES),
+  ]);
+  return [...examples].slice(0, MOST_EXAMPLES);
 }

@@ -32,6 +32,9 @@ export async function readTable<Column extends string>(
     if (record.some(cell => cell.includes('\n'))) {
       throw new Refusal(`${place}: a cell spans several lines. Is a quotation mark left open?`);
     }
+    if (record.some(cell => /\p{Cc}/u.test(cell.trim()))) {
+      throw new Refusal(`${place}: a cell holds a tab or another control character.`);
+    }
     if (record.slice(headings.length).some(cell => cell.trim())) {
       throw new Refusal(`${place}: the row has more cells than the header.`);
     }
@@ -43,7 +46,7 @@ export async function readTable<Column extends string>(
 function parseLines(text: string, name: string): Line[] {
   if (text.includes('\uFFFD')) throw new Refusal(`${name} must be saved as UTF-8.`);
   try {
-    const lines: unknown = parse(text, {
+    const lines: unknown = parse(text.normalize('NFC'), {
       delimiter: '\t',
       record_delimiter: ['\r\n', '\n', '\r'],
       bom: true,

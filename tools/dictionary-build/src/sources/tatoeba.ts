@@ -22,7 +22,7 @@ export interface Sentence {
 
 const PAIR = /^A: (.+)\t(.+)#ID=\d+_(\d+)\r?\nB: (.*)$/gm;
 const INDEXED_WORD =
-  /^(?<head>[^([{~]+)(?:\((?:#(?<sequence>\d+)|(?<reading>[^)]+))\))*(?:\[(?<sense>\d+)\])?(?:\{(?<surface>[^}]+)\})?/;
+  /^(?<head>[^([{~]+)(?:\((?<reading>[^#)]+)\))?(?:\(#(?<sequence>\d+)\))?(?:\[(?<sense>\d+)\])?(?:\{(?<surface>[^}]+)\})?/;
 
 /** Reads `examples.utf`. A sentence with several translations is kept once, with the first. */
 export async function readTatoeba(file: string): Promise<Sentence[]> {

@@ -7,8 +7,8 @@ export interface Written {
   kanjiSummaries: TableRow<'kanji' | 'summary'>[];
   wordSummaries: TableRow<'word' | 'reading' | 'summary'>[];
   phrases: TableRow<'text' | 'reading' | 'translation'>[];
-  /** A beginner's first words, most basic first. */
-  everydayWords: TableRow<'spelling' | 'reading'>[];
+  /** A beginner's first words, most basic first, with the English that should find each. */
+  everydayWords: TableRow<'spelling' | 'reading' | 'english'>[];
 }
 
 export async function writtenFiles(folder: string, prefix = ''): Promise<string[]> {
@@ -31,6 +31,6 @@ export async function readWritten(folder: string): Promise<Written> {
     kanjiSummaries: await readAll('kanji-summaries', ['kanji', 'summary']),
     wordSummaries: await readAll('word-summaries', ['word', 'reading', 'summary']),
     phrases: await readAll('phrases', ['text', 'reading', 'translation']),
-    everydayWords: await readAll('everyday-words', ['spelling', 'reading']),
+    everydayWords: await readAll('everyday-words', ['spelling', 'reading', 'english']),
   };
 }

@@ -1,5 +1,5 @@
 import { SaxesParser } from 'saxes';
-import { readText } from './textFile';
+import { textPieces } from './textFile';
 
 export interface XmlElement {
   name: string;
@@ -7,6 +7,9 @@ export interface XmlElement {
   text: string;
   children: XmlElement[];
 }
+
+/** JMdict would otherwise fill memory with two million empty lists. */
+const NO_TEXTS: string[] = [];
 
 /** Converts each child of the root as it closes, so the whole tree is never held at once. */
 export async function readXmlRecords<Result>(
@@ -34,7 +37,8 @@ export async function readXmlRecords<Result>(
     else if (element.name === recordName) results.push(convert(element));
   });
 
-  parser.write(await readText(file)).close();
+  for await (const piece of textPieces(file)) parser.write(piece);
+  parser.close();
   return results;
 }
 
@@ -43,5 +47,6 @@ export function childrenNamed(parent: XmlElement | undefined, name: string): Xml
 }
 
 export function textsNamed(parent: XmlElement, ...names: string[]): string[] {
-  return parent.children.filter(child => names.includes(child.name)).map(child => child.text);
+  const named = parent.children.filter(child => names.includes(child.name));
+  return named.length > 0 ? named.map(child => child.text) : NO_TEXTS;
 }

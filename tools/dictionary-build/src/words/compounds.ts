@@ -1,7 +1,8 @@
 import { hasKanji, isKatakana, toHiragana } from '@fudemichi/japanese';
 import { indexBy } from '../lists';
-import { isFitToOffer, readingOf, type Pair } from './headwords';
+import { readingOf, type Pair } from './headwords';
 import type { RankedWord } from './ranking';
+import { isFitToOffer } from './wordKinds';
 
 const MOST_COMPOUNDS = 20;
 const VERB_ENDINGS = 'うくぐすつぬぶむる';
@@ -10,39 +11,42 @@ const STEM_ENDINGS = 'いきぎしちにびみり';
 /** The longer words and expressions that each word is part of, in the order of `words`. */
 export function findCompounds(words: readonly RankedWord[]): Map<RankedWord, RankedWord[]> {
   const pieces = indexBy(
-    words.flatMap(word => shapesOf(word).map(([text, reading]) => ({ word, text, reading }))),
+    words.flatMap(word =>
+      shapesOf(word).map(([text, reading]) => ({ word, text, sounds: unvoiced(reading) })),
+    ),
     piece => [piece.text],
   );
 
   function wordsWithin(compound: RankedWord): RankedWord[] {
     const [text, reading] = writtenOut(compound);
     const sounds = unvoiced(reading);
+    const joints = jointsOf(compound, text);
     const found: RankedWord[] = [];
-    for (let start = 0; start < text.length; start++) {
-      for (let end = start + 1; end <= text.length - (start === 0 ? 1 : 0); end++) {
-        // 本(もと) is not in 本屋, and パン is not in パンダ.
-        const matches = pieces
-          .get(text.slice(start, end))
-          ?.filter(piece => sounds.includes(unvoiced(piece.reading)));
-        if (matches && !cutsKatakana(text, start, end)) {
-          found.push(...matches.map(piece => piece.word));
+    for (const start of joints) {
+      for (const end of joints) {
+        if (end <= start || end - start === text.length) continue;
+        for (const piece of pieces.get(text.slice(start, end)) ?? []) {
+          // 本(もと) is not in 本屋.
+          if (piece.word !== compound && sounds.includes(piece.sounds)) found.push(piece.word);
         }
       }
     }
-    return found.filter(word => word !== compound);
-  }
-
-  function cutsKatakana(text: string, start: number, end: number): boolean {
-    if (!isKatakana(text.slice(start, end))) return false;
-    const neighbours = [
-      /[ァ-ヺー]+$/.exec(text.slice(0, start)),
-      /^[ァ-ヺー]+/.exec(text.slice(end)),
-    ];
-    return neighbours.some(run => run && (run[0].length < 3 || !pieces.has(run[0])));
+    return found;
   }
 
   const compounds = indexBy(words.filter(isFitToOffer), wordsWithin);
   return new Map([...compounds].map(([word, all]) => [word, all.slice(0, MOST_COMPOUNDS)]));
+}
+
+/** Where a word may be cut. Katakana only where JMdict has a dot: フランス・パン, but not パンダ. */
+function jointsOf(word: RankedWord, text: string): number[] {
+  const dotted = word.readings.find(reading => reading.text.includes('・'))?.text ?? '';
+  const joints = [0];
+  for (let at = 1; at < text.length; at++) {
+    const isInKatakana = isKatakana(text.slice(at - 1, at + 1));
+    if (!isInKatakana || dotted.includes(`${text[at - 1]}・${text[at]}`)) joints.push(at);
+  }
+  return [...joints, text.length];
 }
 
 /** With its kanji, even if it is usually in kana: only they show that する is in 気に為る. */

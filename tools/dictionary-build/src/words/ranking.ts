@@ -1,11 +1,14 @@
 import { wordId } from '@fudemichi/dictionary';
 import { cheapestFirst } from '../lists';
 import type { Written } from '../sources/written';
-import { isName, isUnusual, pairsOf, type Headword } from './headwords';
+import { pairsOf, type Headword } from './headwords';
+import { isName, isUnusual } from './wordKinds';
 
 export interface ScoredWord extends Headword {
   /** How everyday the word lists make it. One point is about twice as frequent. */
   score: number;
+  /** What a learner would type to find an everyday word: "station" for 駅. */
+  plainEnglish?: string[];
 }
 
 export interface RankedWord extends ScoredWord {
@@ -36,7 +39,7 @@ export function scoreWords(
   words: readonly Headword[],
   everydayWords: Written['everydayWords'],
 ): ScoredWord[] {
-  const scored = cheapestFirst(
+  const scored: ScoredWord[] = cheapestFirst(
     words.map(word => Object.assign(word, { score: listScore(word) })),
     word => -word.score,
   );
@@ -50,7 +53,9 @@ export function scoreWords(
       .map(pair => wordId(...pair))
       .find(each => unclaimed.has(each));
     if (!id) continue;
-    word.score += BEGINNER_POINTS * (2 - (unclaimed.get(id) ?? 0) / everydayWords.length);
+    const place = unclaimed.get(id) ?? 0;
+    word.score += BEGINNER_POINTS * (2 - place / everydayWords.length);
+    word.plainEnglish = everydayWords[place].english.split(';').filter(Boolean);
     unclaimed.delete(id);
   }
   return cheapestFirst(scored, word => -word.score);

@@ -1,6 +1,7 @@
 import { indexBy } from '../lists';
-import { indexByForm, isFitToOffer } from './headwords';
+import { indexByForm } from './headwords';
 import type { RankedWord } from './ranking';
+import { isFitToOffer, isPlain } from './wordKinds';
 
 const MOST_RELATED = 12;
 
@@ -18,13 +19,22 @@ export function findRelated(words: readonly RankedWord[]): Map<RankedWord, Ranke
     return candidates.find(word => word.text === form) ?? candidates[0];
   }
 
-  const referredBy = (word: RankedWord): RankedWord[] =>
-    word.senses.flatMap(sense => sense.seeAlso).flatMap(each => target(each, word) ?? []);
-  const referringTo = indexBy(words, referredBy);
+  const references = new Map(
+    words
+      .filter(word => word.senses.some(sense => sense.seeAlso.length > 0))
+      .map(word => [
+        word,
+        word.senses.flatMap(sense => sense.seeAlso).flatMap(each => target(each, word) ?? []),
+      ]),
+  );
+  // A rare word points to a common one to explain itself, which says little about the common one.
+  const referringTo = indexBy(references.keys(), word =>
+    isPlain(word) ? (references.get(word) ?? []).filter(other => word.common || !other.common) : [],
+  );
 
   return new Map(
-    words.map(word => {
-      const related = new Set([...referredBy(word), ...(referringTo.get(word) ?? [])]);
+    [...references.keys(), ...referringTo.keys()].map(word => {
+      const related = new Set([...(references.get(word) ?? []), ...(referringTo.get(word) ?? [])]);
       return [word, [...related].filter(isFitToOffer).slice(0, MOST_RELATED)];
     }),
   );

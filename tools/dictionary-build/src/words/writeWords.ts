@@ -8,16 +8,18 @@ import {
 import type { AlignFurigana, FuriganaPart } from '@fudemichi/japanese';
 import type { Connection } from '@fudemichi/sqlite';
 import { insertRows } from '@fudemichi/sqlite/node';
+import { mapLazily } from '../lists';
 import type { Reading } from '../sources/jmdict';
 import type { PitchOf } from '../sources/pitch';
 import { findCompounds } from './compounds';
 import { belongsTo, type Headword } from './headwords';
-import { assignIds } from './ids';
+import type { WordIds } from './ids';
 import type { RankedWord } from './ranking';
 import { findRelated } from './related';
 
 interface WordSources {
   words: readonly RankedWord[];
+  ids: WordIds<RankedWord>;
   summaries: ReadonlyMap<Headword, string>;
   pitchOf: PitchOf;
   align: AlignFurigana;
@@ -25,13 +27,12 @@ interface WordSources {
 
 export function writeWords(
   connection: Connection,
-  { words, summaries, pitchOf, align }: WordSources,
+  { words, ids, summaries, pitchOf, align }: WordSources,
 ): void {
-  const ids = assignIds(words);
   const allCompounds = findCompounds(words);
   const allRelated = findRelated(words);
 
-  const rows = words.map(word => {
+  const rows = mapLazily(words, word => {
     const { number, text, reading, common } = word;
     const id = ids.own.get(word);
     const compounds = allCompounds.get(word) ?? [];
@@ -56,7 +57,7 @@ export function writeWords(
   insertRows(
     connection,
     'word_ids',
-    [...ids.owners].map(([id, word]) => ({ id, word: word.number })),
+    mapLazily(ids.owners, ([id, word]) => ({ id, word: word.number })),
   );
 }
 
