@@ -3,6 +3,7 @@ import { findChromium } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [{ name: 'tests' }, { name: 'screenshots', testMatch: 'screenshots.ts' }],
   timeout: 180_000,
   expect: { timeout: 20_000 },
   workers: 1,

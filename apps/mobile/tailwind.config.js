@@ -14,5 +14,7 @@ module.exports = {
     colors: mapValues(roles.light, (_, role) => `var(--${role})`),
     spacing: inPixels({ ...space, ...sizes }),
     borderRadius: inPixels(radii),
+    // On a phone NativeWind also reads `border-hairline` as a width, which would box in every row.
+    extend: { borderWidth: { hairline: undefined } },
   },
 };

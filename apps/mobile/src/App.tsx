@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -15,6 +15,9 @@ import { Screens } from './navigation/Screens';
 import { DictionaryGate } from './screens/launch/DictionaryGate';
 import { LaunchFailed } from './screens/launch/LaunchFailed';
 import { openStore } from './store/store';
+
+// By default each answer waits for a timer, which costs a frame for each read of the dictionary.
+notifyManager.setScheduler(queueMicrotask);
 
 export function App({ services }: { services: Services }): ReactNode {
   return (

@@ -1,6 +1,14 @@
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { App } from '../src/App';
 
+/** Does something to the app, and lets the frame after it pass. */
+async function perform(action) {
+  await act(async () => action());
+  await act(() => new Promise(requestAnimationFrame));
+}
+
+export const tap = element => perform(() => fireEvent.press(element));
+
 /** Launches the app on a device, and waits for its first screen. */
 export async function launch(device) {
   await renderAsync(<App services={device} />);
@@ -15,8 +23,7 @@ export async function relaunch(device) {
 
 /** Waits for an enabled control and presses it. */
 export async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  await tap(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export const choose = name => press(name, 'radio');
@@ -25,7 +32,7 @@ export const openTab = name => press(new RegExp(`^${name}(, tab.*)?$`), /^(butto
 
 export async function type(label, text) {
   const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  await perform(() => fireEvent.changeText(field, text));
 }
 
-export const returnToApp = device => act(async () => device.returnToForeground());
+export const returnToApp = device => perform(device.returnToForeground);

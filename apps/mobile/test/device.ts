@@ -1,6 +1,7 @@
 import { openDictionary } from '@fudemichi/sqlite/node';
 import { installLearner } from '../dev/learners/install';
 import { fakeDevice, type FakeDevice } from '../dev/standIns/fakeDevice';
+import { beginSession } from '../src/store/practice';
 import { openStore } from '../src/store/store';
 import { NOON } from './rows';
 
@@ -26,6 +27,15 @@ export function freshDevice(parts: Partial<FakeDevice> = {}) {
 export function deviceWith(rows = {}, parts: Partial<FakeDevice> = {}) {
   const device = freshDevice(parts);
   installLearner(device, rows);
+  return device;
+}
+
+/** A device on which that many sessions were started today. */
+export function deviceAfterSessions(count, parts: Partial<FakeDevice> = {}) {
+  const device = deviceWith({}, parts);
+  const store = openStore(device);
+  for (let i = 0; i < count; i++)
+    store.dispatch(beginSession({ source: 'page', itemIds: ['k_一'] }));
   return device;
 }
 

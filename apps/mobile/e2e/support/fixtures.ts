@@ -1,14 +1,23 @@
 import { test as base } from '@playwright/test';
+import { startFakeProviders, stopFakeProviders } from '../../../server/test/fakeProviders';
 import { startTestServer } from '../../../server/test/testServer';
 import { servePreview } from './servePreview';
 
 /** Gives each test the built preview, with the real server behind it. */
 export const test = base.extend({
-  server: [
+  providers: [
     // Playwright reads a fixture's needs from this pattern, and this one has none.
     // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
-      const server = await startTestServer();
+      const providers = await startFakeProviders();
+      await provide(providers);
+      await stopFakeProviders(providers);
+    },
+    { scope: 'worker' },
+  ],
+  server: [
+    async ({ providers }, provide) => {
+      const server = await startTestServer({ providers });
       await provide(server);
       await server.stop();
     },

@@ -53,7 +53,7 @@ export async function draw(page, strokes) {
   for (const stroke of strokes) {
     await moveTo(stroke[0]);
     await page.mouse.down();
-    for (const point of stroke.filter((_, index) => index % 2)) await moveTo(point);
+    for (const point of stroke.filter((_, index) => index % 3 === 1)) await moveTo(point);
     await page.mouse.up();
   }
 }

@@ -45,10 +45,10 @@ export function Button({ label, onPress, kind = 'main', icon, disabled, busy }: 
 /** Buttons side by side, or one above the other when large text leaves no room. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="-m-1 flex-row flex-wrap">
       {Children.map(
         children,
-        button => button && <View className="min-w-[45%] max-w-full grow">{button}</View>,
+        button => button && <View className="min-w-[50%] max-w-full grow p-1">{button}</View>,
       )}
     </View>
   );

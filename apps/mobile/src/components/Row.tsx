@@ -22,6 +22,7 @@ export interface RowProps extends PropsWithChildren, AccessibilityProps {
   /** Given for a row that does something in place. It has no chevron, and spins while it works. */
   busy?: boolean;
   hairline?: boolean;
+  testID?: string;
   onPress?(): void;
 }
 

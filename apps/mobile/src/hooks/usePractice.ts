@@ -4,6 +4,7 @@ import type { Exercise } from '../lib/exercises';
 import {
   isCorrect,
   isOver,
+  isSettled,
   kanjiInside,
   startTurn,
   toNextCharacter,
@@ -12,7 +13,13 @@ import {
   type Turn,
 } from '../lib/turn';
 import { selectProgressOf } from '../store/learner';
-import { beginSession, recordAnswer, type OpenSession, type SessionPlan } from '../store/practice';
+import {
+  beginSession,
+  recordKanji,
+  recordResult,
+  type OpenSession,
+  type SessionPlan,
+} from '../store/practice';
 import { useAppStore } from './useAppStore';
 import { useServices } from './useServices';
 
@@ -50,14 +57,18 @@ export function usePractice(source: SessionPlan['source'], exercises: Exercise[]
     session.current ??= store.dispatch(beginSession({ source, itemIds }));
   }, [store, source, exercises]);
 
-  const record = (turn: Turn): void => {
-    const written = {
-      itemId: turn.exercise.itemId,
-      level: turn.level,
-      correct: isCorrect(turn),
-      kanji: kanjiInside(turn),
-    };
-    session.current &&= store.dispatch(recordAnswer(session.current, written));
+  const advanceTo = (turn: Turn): void => {
+    const before = latest.current.turn;
+    show({ turn });
+    if (isSettled(turn) && !isSettled(before)) {
+      const result = { item_id: turn.exercise.itemId, correct: isCorrect(turn), level: turn.level };
+      session.current &&= store.dispatch(recordResult(session.current, result));
+    }
+    if (isOver(turn) && !isOver(before)) {
+      session.current &&= store.dispatch(
+        recordKanji(session.current, kanjiInside(turn), turn.level),
+      );
+    }
   };
 
   return {
@@ -66,13 +77,10 @@ export function usePractice(source: SessionPlan['source'], exercises: Exercise[]
     draw(stroke) {
       const turn = withStroke(latest.current.turn, stroke);
       if (turn === latest.current.turn) return;
-      show({ turn });
-      if (isOver(turn)) record(turn);
+      advanceTo(turn);
       haptics.play(turn.writing.refusal ? 'wrong' : 'right');
     },
-    showStroke() {
-      show({ turn: withStrokeShown(latest.current.turn) });
-    },
+    showStroke: () => advanceTo(withStrokeShown(latest.current.turn)),
     goOn() {
       const { past, turn } = latest.current;
       const next = exercises[past.length + 1];

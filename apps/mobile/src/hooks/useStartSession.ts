@@ -37,7 +37,8 @@ export function useStartSession(): (plan: SessionPlan) => void {
         navigation.navigate('Upgrade', { then: plan });
         return;
       }
-      navigation.dispatch(state => {
+      const stack = navigation.getParent() ?? navigation;
+      stack.dispatch(state => {
         const kept = state.routes.filter(route => !ON_THE_WAY.includes(route.name));
         return CommonActions.reset({
           ...state,

@@ -22,7 +22,9 @@ export function meaningOf(item: Item, most = 1): string {
 export function readingsOf(character: Character, mostOfEachKind = 1): string {
   if (character.type !== 'kanji') return scriptOf(character);
   const { onReadings, kunReadings } = character;
+  const isAffix = (reading: string, index: number): boolean => index > 0 && reading.includes('-');
   return [onReadings, kunReadings]
+    .map(readings => readings.filter((reading, index) => !isAffix(reading, index)))
     .flatMap(readings => readings.slice(0, mostOfEachKind))
     .join(' · ');
 }

@@ -79,8 +79,13 @@ function isWellWritten({ writing, mistakenFor }: WrittenCharacter): boolean {
   return writing.missedStrokes.length === 0 && !mistakenFor;
 }
 
-export function isCorrect(turn: Turn): boolean {
-  return turn.written.every(isWellWritten);
+export function isCorrect({ written, writing }: Turn): boolean {
+  return written.every(isWellWritten) && writing.missedStrokes.length === 0;
+}
+
+/** A miss settles the answer there and then, though the writing goes on. */
+export function isSettled(turn: Turn): boolean {
+  return isOver(turn) || !isCorrect(turn);
 }
 
 export function kanjiInside({ exercise, written }: Turn): WrittenKanji[] {

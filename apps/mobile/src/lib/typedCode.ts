@@ -1,10 +1,13 @@
 import { CODE_LENGTH } from '@fudemichi/protocol';
 
-const WHOLE_CODE = new RegExp(`(?:^|\\D)(\\d{${CODE_LENGTH}})(?!\\d)`);
+const WHOLE_CODE = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
 
-/** The code's digits in what was typed or pasted: "１２３", "123 456", or the whole mail. */
-export function codeIn(text: string): string {
-  const plain = text.normalize('NFKC');
-  // The last digits, because a new code may be pasted after a wrong one.
-  return plain.match(WHOLE_CODE)?.[1] ?? plain.replace(/\D/g, '').slice(-CODE_LENGTH);
+/**
+ * The code's digits in what was typed or pasted: "１２３", "123 456", or the whole mail.
+ * Whatever is added to a complete code starts a new one, since the first must have been wrong.
+ */
+export function codeIn(text: string, before: string): string {
+  const startsAnew = before.length === CODE_LENGTH && text !== before && text.startsWith(before);
+  const entered = text.slice(startsAnew ? CODE_LENGTH : 0).normalize('NFKC');
+  return entered.match(WHOLE_CODE)?.[0] ?? entered.replace(/\D/g, '');
 }

@@ -25,14 +25,6 @@ export interface OpenSession {
   recordedIds: string[];
 }
 
-export interface WrittenItem {
-  itemId: string;
-  correct: boolean;
-  level: Level;
-  /** The kanji inside a word or a phrase. */
-  kanji: WrittenKanji[];
-}
-
 export function selectAllowance(state: AppState, now: number, timeZone: string): Allowance {
   return allowanceOn(state.sessionsByDate, localDate(now, timeZone), state.entitlement.unlimited);
 }
@@ -57,25 +49,41 @@ export function beginSession({ source, itemIds }: SessionPlan): AppThunk<OpenSes
 }
 
 /** Stores an answer at once, so that a session left halfway keeps what was written. */
-export function recordAnswer(session: OpenSession, written: WrittenItem): AppThunk<OpenSession> {
+export function recordResult(
+  session: OpenSession,
+  result: Session['results'][number],
+): AppThunk<OpenSession> {
   return (dispatch, getState, { services }) => {
     const now = services.clock.now();
-    const progressOf = selectProgressOf(getState());
-    const { itemId, correct, level, kanji } = written;
+    const { item_id: itemId, correct } = result;
+    const before = selectProgressOf(getState())(itemId);
+    const progress = applyAnswer(before, { itemId, correct, at: now }, now);
 
-    const answers = [
-      { itemId, correct },
-      ...kanjiToRecord(kanji, level, session.recordedIds, progressOf),
-    ];
-    const progress = answers.map(answer =>
-      applyAnswer(progressOf(answer.itemId), { ...answer, at: now }, now),
-    );
-
-    const results = [...session.row.results, { item_id: itemId, correct, level }];
+    const results = [...session.row.results, result];
     const finished = results.length === session.row.item_ids.length;
     const row = { ...session.row, results, finished_at: finished ? timestamp(now) : null };
 
-    dispatch(saveChanges({ progress, sessions: [row] }));
-    return { row, recordedIds: [...session.recordedIds, ...answers.map(answer => answer.itemId)] };
+    dispatch(saveChanges({ progress: [progress], sessions: [row] }));
+    return { row, recordedIds: [...session.recordedIds, itemId] };
+  };
+}
+
+/** Gives the kanji of a word or phrase the answers that they earned inside it. */
+export function recordKanji(
+  session: OpenSession,
+  written: WrittenKanji[],
+  level: Level,
+): AppThunk<OpenSession> {
+  return (dispatch, getState, { services }) => {
+    const now = services.clock.now();
+    const progressOf = selectProgressOf(getState());
+    const progress = kanjiToRecord(written, level, session.recordedIds, progressOf).map(kanji =>
+      applyAnswer(progressOf(kanji.itemId), { ...kanji, at: now }, now),
+    );
+    dispatch(saveChanges({ progress }));
+    return {
+      ...session,
+      recordedIds: [...session.recordedIds, ...progress.map(row => row.item_id)],
+    };
   };
 }

@@ -152,7 +152,7 @@ export const motion = {
 };
 
 /** In the units of a character's box, which is 109 wide. */
-export const lineWidths = { ink: 4.6, glyph: 4.8, underlay: 9, rule: 0.35 };
+export const lineWidths = { ink: 4, glyph: 4.8, underlay: 9, rule: 0.35 };
 
 /** A stroke's number and the dot where it starts, in the same units. */
 export const guideMarks = { number: 5, numberOnPage: 8, dot: 2.8, fadedOpacity: 0.4 };

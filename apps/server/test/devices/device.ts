@@ -9,7 +9,7 @@ import {
   selectExposures,
   selectProgressOf,
 } from '../../../mobile/src/store/learner';
-import { beginSession, type OpenSession, recordAnswer } from '../../../mobile/src/store/practice';
+import { beginSession, type OpenSession, recordResult } from '../../../mobile/src/store/practice';
 import { type AppStore, openStore } from '../../../mobile/src/store/store';
 import { syncNow } from '../../../mobile/src/store/sync/sync';
 import type { TestServer } from '../testServer';
@@ -61,7 +61,7 @@ export class Device {
       this.session = this.store.dispatch(beginSession({ source: 'page', itemIds }));
     }
     this.session = this.store.dispatch(
-      recordAnswer(this.session, { itemId, correct, level: 0, kanji: [] }),
+      recordResult(this.session, { item_id: itemId, correct, level: 0 }),
     );
     return this.session.row;
   }

@@ -21,6 +21,7 @@ export function Paper({ side, children }: PropsWithChildren<{ side: number }>): 
   const rule = useBrush('hairline', 'rule');
   return (
     <View
+      testID="paper"
       className="pointer-events-none overflow-hidden rounded-card border border-hairline bg-raised"
       style={{ width: side, height: side }}
     >

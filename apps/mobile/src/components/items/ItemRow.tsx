@@ -15,6 +15,7 @@ export function ItemRow({ item, children, ...row }: RowProps & { item: Item }): 
   if (item.kind === 'char') {
     return (
       <Row
+        testID={item.id}
         leading={<Glyph shape={item} />}
         title={meaningOf(item)}
         detail={readingsOf(item)}
@@ -24,7 +25,7 @@ export function ItemRow({ item, children, ...row }: RowProps & { item: Item }): 
     );
   }
   return (
-    <Row onPress={() => open(item.id)} {...row}>
+    <Row testID={item.id} onPress={() => open(item.id)} {...row}>
       {children ?? <Furigana parts={item.furigana} />}
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Text tone="soft-ink" numberOfLines={3} className="shrink">

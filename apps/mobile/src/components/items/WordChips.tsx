@@ -19,6 +19,7 @@ export function WordChips({ chips }: Props): ReactNode {
         word ? (
           <Tappable
             key={index}
+            testID={`chip ${text}`}
             aria-label={text}
             accessibilityLanguage="ja"
             onPress={() => open(word.id)}

@@ -18,7 +18,7 @@ export function SourceRow({ source: { title, itemIds }, chosen, onPress }: Props
   return (
     <ChoiceRow title={title} chosen={chosen} onPress={onPress}>
       <Text japanese tone="soft-ink" numberOfLines={1} className="min-h-5">
-        {items.map(textOf).join('  ')}
+        {items.map(textOf).join(' · ')}
         {itemIds.length > ITEMS_NAMED && ' …'}
       </Text>
     </ChoiceRow>

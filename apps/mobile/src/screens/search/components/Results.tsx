@@ -1,6 +1,7 @@
 import { MAX_QUERY_LENGTH } from '@fudemichi/dictionary';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { SearchIcon } from '../../../components/icons';
 import { Loaded } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
@@ -29,6 +30,7 @@ export function Results({ query }: { query: string }): ReactNode {
     <LongList
       ref={list}
       data={lines}
+      onScrollBeginDrag={Keyboard.dismiss}
       getItemType={line => line.kind}
       renderItem={({ item: line }) => <ResultRow line={line} query={query} />}
       ListEmptyComponent={
