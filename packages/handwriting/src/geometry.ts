@@ -10,12 +10,13 @@ export interface Bounds {
   bottom: number;
 }
 
-// Points are read by index throughout: without a JIT, destructuring one costs ten times as much.
+// Without a JIT, looking up a global or destructuring a point is slow, so inner loops do neither.
+const { sqrt } = Math;
 
 export function distance(a: Point, b: Point): number {
   const dx = a[0] - b[0];
   const dy = a[1] - b[1];
-  return Math.sqrt(dx * dx + dy * dy);
+  return sqrt(dx * dx + dy * dy);
 }
 
 export function between(from: Point, to: Point, share: number): Point {
@@ -45,7 +46,8 @@ export function centreOf(points: readonly Point[]): Point {
 export function boundsOf(strokes: readonly Stroke[]): Bounds {
   const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   for (const stroke of strokes) {
-    for (const point of stroke) {
+    for (let i = 0; i < stroke.length; i++) {
+      const point = stroke[i];
       if (point[0] < bounds.left) bounds.left = point[0];
       if (point[0] > bounds.right) bounds.right = point[0];
       if (point[1] < bounds.top) bounds.top = point[1];
@@ -84,7 +86,7 @@ export function distanceToSegment(point: Point, from: Point, to: Point): number 
   const squaredLength = dx * dx + dy * dy;
   if (along <= 0) return distance(point, from);
   if (along >= squaredLength) return distance(point, to);
-  return Math.abs((point[0] - from[0]) * dy - (point[1] - from[1]) * dx) / Math.sqrt(squaredLength);
+  return Math.abs((point[0] - from[0]) * dy - (point[1] - from[1]) * dx) / sqrt(squaredLength);
 }
 
 /** Keeps only the points that bend the line by more than `tolerance` (Douglas–Peucker). */

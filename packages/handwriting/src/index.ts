@@ -5,6 +5,7 @@ export { HINTS } from './judge/verdict';
 export { findLookAlike } from './lookAlike';
 export { modelOf, type Model } from './model';
 export { packStrokes } from './packStrokes';
+export { inkMapOf } from './search/inkMap';
 export { recognise } from './search/recognise';
 export { sketchOf, type Sketch } from './search/sketch';
 export * from './writing';

@@ -1,5 +1,5 @@
 import svgpath from 'svgpath';
-import { resample, type Point, type Stroke } from './geometry';
+import { boundsOf, centreOf, resample, type Bounds, type Point, type Stroke } from './geometry';
 
 /** KanjiVG draws in a box of this size, and the box fills the canvas. */
 const SVG_BOX = 109;
@@ -12,6 +12,8 @@ export interface Model {
   literal: string;
   /** In stroke order, each of `POINTS_A_STROKE` points. */
   strokes: readonly Stroke[];
+  centres: readonly Point[];
+  bounds: Bounds;
 }
 
 function alongCurve(from: number, first: number, second: number, to: number, t: number): number {
@@ -44,6 +46,11 @@ function pointsOfPath(path: string): Stroke {
   return points;
 }
 
+export function modelOfLines(literal: string, lines: readonly Stroke[]): Model {
+  const strokes = lines.map(line => resample(line, POINTS_A_STROKE));
+  return { literal, strokes, centres: strokes.map(centreOf), bounds: boundsOf(strokes) };
+}
+
 export function modelOf(literal: string, svgPaths: readonly string[]): Model {
-  return { literal, strokes: svgPaths.map(path => resample(pointsOfPath(path), POINTS_A_STROKE)) };
+  return modelOfLines(literal, svgPaths.map(pointsOfPath));
 }

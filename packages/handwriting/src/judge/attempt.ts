@@ -1,4 +1,4 @@
-import type { Stroke } from '../geometry';
+import { distance, type Point, type Stroke } from '../geometry';
 import type { Model } from '../model';
 import { isJoinedInPrint, isRing, ringLike } from './kanaVariants';
 import { headingGap } from './misfit';
@@ -9,10 +9,12 @@ import { measure, traceOfTouch, withoutSkid, type Trace } from './trace';
 const UNGUIDED_SCALE = 0.82;
 /** A part of a character drifts as one, so the latest strokes say most about the next. */
 const MEMORY = 0.55;
-/** How little is known of where the character lies, counted in strokes. */
-const DOUBT = 0.8;
+/** How far the first stroke's place is in doubt. Each accepted stroke lessens that. */
+const DOUBT = 0.65;
 /** The start was a skid if the rest, without it, heads the right way by this much more. */
 const SKID_GAIN = 0.02;
+/** A stroke is not mistaken for one whose centre is further off. */
+const NEARBY = 0.25;
 
 export type Guide = 'outline' | 'firstStroke' | 'none';
 
@@ -36,9 +38,11 @@ export interface Attempt {
   expected: Trace;
   /** Where it lies once the drawn stroke has had its say in the fit. */
   settled: Trace;
-  written: readonly Trace[];
+  /** The accepted strokes nearby. */
+  written: Trace[];
+  /** The next stroke, and then any later ones nearby. */
   later: Trace[];
-  /** How sure the places of `expected` and `later` are, from 0 to 1. */
+  /** How sure the model's place is, from 0 to 1. */
   certainty: number;
   joinedInPrint: boolean;
 }
@@ -76,14 +80,20 @@ export function attemptOf(sheet: Sheet, touch: Stroke): Attempt {
   const drawn = skidded ? trimmed : whole;
   const refitted = isShown ? placement : fitToInk(model, [...traces, drawn], fittingFor(sheet));
 
+  const isNearby = (centre: Point): boolean => distance(centre, drawn.centre) < NEARBY;
+  const centres = place(model.centres, placement);
+  const later = model.strokes.filter(
+    (_, i) => i === index + 1 || (i > index && isNearby(centres[i])),
+  );
+
   return {
     whole,
     drawn,
     expected,
     settled: measure(place(stroke, refitted)),
-    written: traces,
-    later: model.strokes.slice(index + 1).map(each => measure(place(each, placement))),
-    certainty: isShown ? 1 : (index + 1) / (index + 1 + DOUBT),
+    written: traces.filter(trace => isNearby(trace.centre)),
+    later: later.map(each => measure(place(each, placement))),
+    certainty: isShown ? 1 : 1 - DOUBT / (index + 1),
     joinedInPrint: isJoinedInPrint(model, index),
   };
 }

@@ -9,7 +9,7 @@ const MEAN_DISTANCE = 0.12;
 const START_DISTANCE = 0.2;
 const END_DISTANCE = 0.3;
 /** From where the earlier ink puts the stroke, with more allowed while that is in doubt. */
-const CENTRE_DISTANCE = { certain: 0.22, inDoubt: 0.1 };
+const CENTRE_DISTANCE = { certain: 0.22, inDoubt: 0.07 };
 const WIGGLE = 1.45;
 /** About 70°. */
 const HEADING_GAP = 0.65;

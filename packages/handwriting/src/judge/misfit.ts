@@ -1,7 +1,8 @@
 /** Ways to say how unlike two strokes are. */
 import { distance } from '../geometry';
-import { POINTS_A_STROKE } from '../model';
-import { LAST, type Trace } from './trace';
+import type { Trace } from './trace';
+
+const { abs, log, max, min, sqrt } = Math;
 
 const WEIGHT = { start: 0.6, shape: 1.2, heading: 0.18, size: 0.07 };
 /** Headings are taken over stretches of this many points, which a wobble does not turn. */
@@ -15,7 +16,7 @@ const ELASTIC_REACH = 5;
 export function headingGap({ points: a }: Trace, { points: b }: Trace): number {
   let sum = 0;
   let stretches = 0;
-  for (let to = STRETCH; to <= LAST; to += STRETCH - 1) {
+  for (let to = STRETCH; to < a.length; to += STRETCH - 1) {
     const from = to - STRETCH;
     const along =
       (a[to][0] - a[from][0]) * (b[to][0] - b[from][0]) +
@@ -36,42 +37,42 @@ function shapeGap(a: Trace, b: Trace): number {
   const shiftX = b.centre[0] - a.centre[0];
   const shiftY = b.centre[1] - a.centre[1];
   let sum = 0;
-  for (let i = 0; i <= LAST; i++) {
+  for (let i = 0; i < a.points.length; i++) {
     const dx = a.points[i][0] + shiftX - b.points[i][0];
     const dy = a.points[i][1] + shiftY - b.points[i][1];
-    sum += Math.sqrt(dx * dx + dy * dy);
+    sum += sqrt(dx * dx + dy * dy);
   }
-  return sum / POINTS_A_STROKE;
+  return sum / a.points.length;
 }
 
-/** Place, shape, heading and size in one number. Place counts as far as it is `certain`, 0 to 1. */
+/** Place, shape, heading and size in one number. Place counts by its `certainty`, from 0 to 1. */
 export function misfit(a: Trace, b: Trace, certainty: number): number {
   const placeGap = distance(a.centre, b.centre) + WEIGHT.start * distance(a.points[0], b.points[0]);
   return (
     certainty * placeGap +
     WEIGHT.shape * shapeGap(a, b) +
     WEIGHT.heading * headingGap(a, b) +
-    WEIGHT.size * Math.abs(Math.log(sizeRatio(a, b)))
+    WEIGHT.size * abs(log(sizeRatio(a, b)))
   );
 }
 
 /** The mean distance under the best pairing that keeps the points in order (dynamic time warping). */
 export function elasticDistance({ points: a }: Trace, { points: b }: Trace): number {
   // totals[j + 1] is the least sum that pairs up to a[i] with up to b[j].
-  const totals = new Array<number>(POINTS_A_STROKE + 1).fill(Infinity);
+  const totals = new Array<number>(b.length + 1).fill(Infinity);
   totals[0] = 0;
-  for (let i = 0; i <= LAST; i++) {
-    const first = Math.max(0, i - ELASTIC_REACH);
-    const last = Math.min(LAST, i + ELASTIC_REACH);
+  for (let i = 0; i < a.length; i++) {
+    const first = max(0, i - ELASTIC_REACH);
+    const last = min(b.length - 1, i + ELASTIC_REACH);
     let beforeBoth = totals[first];
     totals[first] = Infinity;
     for (let j = first; j <= last; j++) {
       const gap = distance(a[i], b[j]);
       // A step along both strokes counts twice, so that every pairing has as many terms.
-      const total = Math.min(beforeBoth + 2 * gap, totals[j] + gap, totals[j + 1] + gap);
+      const total = min(beforeBoth + 2 * gap, totals[j] + gap, totals[j + 1] + gap);
       beforeBoth = totals[j + 1];
       totals[j + 1] = total;
     }
   }
-  return totals[POINTS_A_STROKE] / (2 * POINTS_A_STROKE);
+  return totals[b.length] / (a.length + b.length);
 }

@@ -1,4 +1,4 @@
-import { boundsOf, centreOf, clamp, type Point, type Stroke } from '../geometry';
+import { clamp, type Point, type Stroke } from '../geometry';
 import type { Model } from '../model';
 import { LAST, type Trace } from './trace';
 
@@ -42,13 +42,13 @@ export function place(stroke: Stroke, { scaleX, scaleY, shiftX, shiftY }: Placem
   return stroke.map(point => [point[0] * scaleX + shiftX, point[1] * scaleY + shiftY]);
 }
 
-function anchorsOf({ strokes }: Model, ink: readonly Trace[], memory: number): Anchor[] {
+function anchorsOf({ strokes, centres }: Model, ink: readonly Trace[], memory: number): Anchor[] {
   const anchors: Anchor[] = [{ model: [0.5, 0.5], ink: [0.5, 0.5], weight: PULL.toCentre }];
   ink.forEach(({ points, centre }, i) => {
     const weight = memory ** (ink.length - 1 - i);
     anchors.push(
       { model: strokes[i][0], ink: points[0], weight },
-      { model: centreOf(strokes[i]), ink: centre, weight },
+      { model: centres[i], ink: centre, weight },
       { model: strokes[i][LAST], ink: points[LAST], weight },
     );
   });
@@ -90,7 +90,7 @@ export function fitToInk(model: Model, ink: readonly Trace[], fitting: Fitting):
     (across.covariance + down.covariance + PULL.toUsualScale * fitting.usualScale) /
     (across.variance + down.variance + PULL.toUsualScale);
 
-  const { left, top, right, bottom } = boundsOf(model.strokes);
+  const { left, top, right, bottom } = model.bounds;
   const x = fitAxis(across, evenScale, left, right);
   const y = fitAxis(down, evenScale, top, bottom);
   return { scaleX: x.scale, scaleY: y.scale, shiftX: x.shift, shiftY: y.shift };

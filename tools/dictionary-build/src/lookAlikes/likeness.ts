@@ -1,7 +1,7 @@
-import { distance, modelOf, resample, type Stroke } from '@fudemichi/handwriting';
+import { distance, inkMapOf, modelOf, resample, type Stroke } from '@fudemichi/handwriting';
 import type { Drawing, Part } from '../sources/strokes';
-import { inkMapOf, overlap, type InkMap } from './inkMap';
 
+const MAP_CELLS = 12;
 const POINTS_COMPARED = 4;
 /** Two strokes this far apart have nothing in common. */
 const UNRELATED_DISTANCE = 0.2;
@@ -9,7 +9,7 @@ const UNRELATED_DISTANCE = 0.2;
 /** What the eye takes in of a character. */
 export interface Look {
   literal: string;
-  inkMap: InkMap;
+  inkMap: Float32Array;
   strokes: Stroke[];
   strokeTypes: string[];
   /** Each named part of two strokes or more, the whole character included. */
@@ -25,12 +25,19 @@ export function lookOf({ literal, strokes: paths, strokeTypes, parts }: Drawing)
   const whole = { element: literal, strokes: [...paths.keys()], parts };
   return {
     literal,
-    inkMap: inkMapOf(strokes),
+    inkMap: inkMapOf(strokes, MAP_CELLS),
     strokes: strokes.map(stroke => resample(stroke, POINTS_COMPARED)),
     // ㇑a is a ㇑ that touches another stroke.
     strokeTypes: strokeTypes.map(type => type.charAt(0)),
     parts: withInnerParts(whole).filter(part => part.element && part.strokes.length > 1),
   };
+}
+
+/** The cosine of the two ink maps: 1 when they are the same. */
+export function inkOverlap({ inkMap: a }: Look, { inkMap: b }: Look): number {
+  let sum = 0;
+  for (let i = 0; i < a.length; i++) sum += a[i] * b[i];
+  return sum;
 }
 
 /** The share of both characters' strokes that `countIn` finds in the other. */
@@ -67,7 +74,7 @@ function sameMovements({ strokeTypes: a }: Look, { strokeTypes: b }: Look): numb
 /** From 0 to 1. */
 export function kanjiLikeness(a: Look, b: Look): number {
   return (
-    0.45 * overlap(a.inkMap, b.inkMap) +
+    0.45 * inkOverlap(a, b) +
     0.225 * shareOfStrokes(a, b, strokesInSamePlace) +
     0.225 * sameMovements(a, b) +
     0.1 * shareOfStrokes(a, b, strokesInSameParts)
@@ -76,5 +83,5 @@ export function kanjiLikeness(a: Look, b: Look): number {
 
 /** From 0 to 1. KanjiVG gives kana no stroke types or parts. */
 export function kanaLikeness(a: Look, b: Look): number {
-  return 0.8 * overlap(a.inkMap, b.inkMap) + 0.2 * shareOfStrokes(a, b, strokesInSamePlace);
+  return 0.8 * inkOverlap(a, b) + 0.2 * shareOfStrokes(a, b, strokesInSamePlace);
 }

@@ -1,8 +1,7 @@
 import { kanaChart, type KanaScript } from '@fudemichi/japanese';
 import { isJoyo, type Kanji } from '../sources/kanjidic';
 import type { Drawing } from '../sources/strokes';
-import { overlap } from './inkMap';
-import { kanaLikeness, kanjiLikeness, lookOf, type Look } from './likeness';
+import { inkOverlap, kanaLikeness, kanjiLikeness, lookOf, type Look } from './likeness';
 
 /** Only the kanji whose ink overlaps most are compared in full. */
 const SHORTLIST = 150;
@@ -37,7 +36,7 @@ function matchesByShape(look: Look, others: Look[], least: number): Match[] {
 function matchesAmongKanji(look: Look, others: Look[]): Match[] {
   return others
     .filter(other => other !== look)
-    .map(other => ({ other, ink: overlap(look.inkMap, other.inkMap) }))
+    .map(other => ({ other, ink: inkOverlap(look, other) }))
     .sort((a, b) => b.ink - a.ink)
     .slice(0, SHORTLIST)
     .map(({ other }) => ({ literal: other.literal, likeness: kanjiLikeness(look, other) }))

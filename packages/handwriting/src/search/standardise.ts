@@ -1,4 +1,4 @@
-import { centreOf, type Stroke } from './geometry';
+import { centreOf, type Stroke } from '../geometry';
 
 /** How far a standard character's points lie from its centre along each axis (root mean square). */
 const SPREAD = 0.2;
