@@ -9,6 +9,7 @@ import { modelOf, packStrokes } from '@fudemichi/handwriting';
 import { isKanji } from '@fudemichi/japanese';
 import { MAX_WATCH_KANJI, type WatchKanji } from '@fudemichi/protocol';
 import { fadingIds, literalOf, millisUntilFading, type ItemProgress } from '@fudemichi/study';
+import { meaningOf, readingsOf } from '../../lib/itemWording';
 
 /** What never changes about a kanji. Null for one that this dictionary cannot draw. */
 type Card = Omit<WatchKanji, 'fadesAt'> | null;
@@ -16,13 +17,14 @@ type Card = Omit<WatchKanji, 'fadesAt'> | null;
 export type ReadCard = (itemId: string) => Promise<Card>;
 
 function cardOf(character: Character, word: Word | undefined): Card {
-  const { id, literal, strokes, meanings, onReadings, kunReadings } = character;
+  const { id, literal, strokes } = character;
+  const blanked = (text: string): string => text.replaceAll(literal, '□');
   return {
     id,
     literal,
-    meaning: meanings.slice(0, 2).join(', '),
-    readings: [...onReadings.slice(0, 1), ...kunReadings.slice(0, 1)].join(' · '),
-    word: word ? `${word.text} ${word.meanings[0]}`.replaceAll(literal, '□') : '',
+    meaning: blanked(meaningOf(character, 2)),
+    readings: readingsOf(character),
+    word: word ? blanked(`${word.text} ${meaningOf(word)}`) : '',
     strokes: packStrokes(modelOf(literal, strokes)),
   };
 }
