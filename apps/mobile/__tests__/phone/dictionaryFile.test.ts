@@ -1,7 +1,9 @@
 import { open } from '@op-engineering/op-sqlite';
 import { dictionaryFile } from '../../src/device/phone/dictionaryFile';
 
-jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn(() => ({ close: jest.fn() })) }));
+jest.mock('@op-engineering/op-sqlite', () => ({
+  open: jest.fn(() => ({ close: jest.fn(), execute: jest.fn() })),
+}));
 jest.mock('../../src/device/phone/specs/NativeAppFiles', () => ({
   NativeAppFiles: { dictionaryFolder: async afresh => (afresh ? '/new-copy' : '/kept-copy') },
 }));

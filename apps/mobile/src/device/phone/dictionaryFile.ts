@@ -13,6 +13,8 @@ async function connect({ afresh }: { afresh: boolean }): Promise<Database> {
   const location = await NativeAppFiles.dictionaryFolder(afresh);
   const db = open({ name: 'dictionary.sqlite', location, readOnly: true });
   connection = db;
+  // On Android, SQLite may find no folder for the temporary file of a large sort.
+  await db.execute('PRAGMA temp_store = MEMORY');
   return {
     select: async <Row>(sql: string, values?: SqlValue[]) =>
       (await db.execute(sql, values)).rows as Row[],
