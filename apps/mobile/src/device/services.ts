@@ -75,7 +75,7 @@ export interface PickedFile {
   /** In bytes, when the system tells. */
   size: number | null;
   readText(): Promise<string>;
-  /** Adds the file to an upload without reading it into memory. */
+  /** Adds the file to an upload without passing it through JavaScript. */
   appendTo(form: FormData, field: string): void;
 }
 
