@@ -30,7 +30,7 @@ export function useExposures(filter: ExposureFilter): RatedExposure[] {
 }
 
 /** Each kanji once, by the most pressing of its exposures. */
-export function useExposedKanji(): RatedExposure[] {
+export function useExposedKanji(except: Item[]): RatedExposure[] {
   const exposures = useExposures('all');
   return useMemo(() => {
     const byKanji = new Map<string, RatedExposure>();
@@ -38,8 +38,9 @@ export function useExposedKanji(): RatedExposure[] {
       const id = rated.exposure.item_id;
       if (itemKindOf(id) === 'char' && !byKanji.has(id)) byKanji.set(id, rated);
     }
+    except.forEach(({ id }) => byKanji.delete(id));
     return [...byKanji.values()];
-  }, [exposures]);
+  }, [exposures, except]);
 }
 
 export type ExposedItem = RatedExposure & { item: Item };

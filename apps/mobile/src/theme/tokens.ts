@@ -155,6 +155,6 @@ export const motion = {
 export const lineWidths = { ink: 4, glyph: 4.8, underlay: 9, rule: 0.35 };
 
 /** A stroke's number and the dot where it starts, in the same units. */
-export const guideMarks = { number: 5, numberOnPage: 8, dot: 2.8, fadedOpacity: 0.4 };
+export const guideMarks = { number: 5, numberOnPage: 7, dot: 2.8, fadedOpacity: 0.4 };
 
 export const pitchPicture = { beat: 30, height: 30, high: 6, low: 22, dot: 3.5, line: 1.5 };

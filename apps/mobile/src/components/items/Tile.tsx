@@ -23,11 +23,16 @@ export function Tile({ name, caption, chosen, onPress, children }: Props): React
       aria-checked={chosen}
       aria-label={caption ? `${name}, ${caption}` : name}
       onPress={onPress}
-      className={`min-h-row flex-1 items-center gap-1 rounded-button border px-1 py-2 ${chosen ? 'border-accent bg-accent-tint' : 'border-hairline bg-raised'}`}
+      className={`min-h-row flex-1 items-center gap-1 rounded-button border px-0.5 py-2 ${chosen ? 'border-accent bg-accent-tint' : 'border-hairline bg-raised'}`}
     >
       {children}
       {caption ? (
-        <Text type="small" tone="soft-ink" numberOfLines={1} className="max-w-full">
+        <Text
+          type="small"
+          tone="soft-ink"
+          numberOfLines={caption.includes(' ') ? 2 : 1}
+          className="max-w-full text-center"
+        >
           {caption}
         </Text>
       ) : null}

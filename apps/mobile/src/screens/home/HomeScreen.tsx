@@ -24,7 +24,7 @@ export function HomeScreen(): ReactNode {
             <Greeting fading={items} />
             <StartCard />
             {items.length > 0 && <FadingSection items={items} />}
-            <MetElsewhereSection />
+            <MetElsewhereSection listedAbove={items} />
             {paths && <PathSection paths={paths} />}
           </Scroll>
         )}

@@ -13,6 +13,8 @@ const TOPICS = {
     'The tool’s token is kept encrypted on our server and sent only to that tool. A file that you upload is read for its words and kanji, and then deleted.',
   'With a purchase':
     'The store takes the payment. Our server sees only the store’s proof of purchase, to confirm it.',
+  'With a watch':
+    'Your phone and watch exchange fading kanji and results. With Wear OS these may pass through Google’s servers, and be backed up there.',
   'Deleting it all':
     '“Delete all data” in Settings empties this device. If you are signed in, it also deletes your account and everything in it.',
 };

@@ -1,3 +1,4 @@
+import type { Item } from '@fudemichi/dictionary';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ExposureRow } from '../../../components/items/ExposureRow';
@@ -8,10 +9,10 @@ import { whereAndWhen } from '../../../lib/exposureWording';
 
 const KANJI_SHOWN = 5;
 
-export function MetElsewhereSection(): ReactNode {
+export function MetElsewhereSection({ listedAbove }: { listedAbove: Item[] }): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
-  const exposed = useExposedItems(useExposedKanji(), KANJI_SHOWN);
+  const exposed = useExposedItems(useExposedKanji(listedAbove), KANJI_SHOWN);
   if (exposed.length === 0) return null;
   return (
     <Section

@@ -1,0 +1,106 @@
+/** Times the screens for a learner of ten times the usual size, on a CPU slowed four times. */
+import { test } from './support/fixtures';
+import { draw, launch, openTab, press, searchFor, strokesOf } from './support/learner';
+
+const CPU_SLOWDOWN = 4;
+const QUIET_MS = 700;
+
+const QUERIES = ['taberareta', 'mountain pass', 'shinkansen', 'to write', 'ame', 'kitchen'];
+const SENTENCE = '昨日は図書館で面白い本を三冊借りました';
+const PAGES = [...'機議港緑曇'];
+
+/** Runs in the page. Notes when the last input came, and when each change after it was drawn. */
+function installStopwatch() {
+  const watch = (window.stopwatch = { inputAt: 0, drawnAt: 0 });
+  for (const type of ['beforeinput', 'pointerup']) {
+    addEventListener(type, event => (watch.inputAt = event.timeStamp), true);
+  }
+  const afterFrame = new MessageChannel();
+  afterFrame.port1.onmessage = () => (watch.drawnAt = performance.now());
+  new MutationObserver(() =>
+    requestAnimationFrame(() => afterFrame.port2.postMessage(null)),
+  ).observe(document.body, { subtree: true, childList: true, characterData: true });
+}
+
+/** From the action's last input to the end of the last frame that it changed. */
+async function timed(page, action) {
+  await action();
+  const settled = await page.waitForFunction(
+    quietMs => {
+      const { inputAt, drawnAt } = window.stopwatch;
+      return performance.now() - Math.max(inputAt, drawnAt) > quietMs && [drawnAt - inputAt];
+    },
+    QUIET_MS,
+    { polling: 100 },
+  );
+  return Math.max(0, ...(await settled.jsonValue()));
+}
+
+function report(name, times) {
+  const sorted = [...times].sort((a, b) => a - b);
+  const at = share => sorted[Math.ceil(share * sorted.length) - 1].toFixed(0);
+  console.log(`${name}: median ${at(0.5)}, p95 ${at(0.95)}, worst ${at(1)} ms of ${times.length}`);
+}
+
+test.use({ reducedMotion: 'reduce' });
+test.setTimeout(600_000);
+
+test.beforeEach(async ({ page, context }) => {
+  await launch(page, 'large');
+  await page.evaluate(installStopwatch);
+  const browser = await context.newCDPSession(page);
+  await browser.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });
+});
+
+test('keystroke to results', async ({ page }) => {
+  const times = [];
+  await press(page, 'Search');
+  for (const query of [...QUERIES, SENTENCE]) {
+    await timed(page, () => page.getByRole('textbox').fill(''));
+    for (const key of query) times.push(await timed(page, () => page.keyboard.insertText(key)));
+  }
+  report('Keystroke to results', times);
+});
+
+test('pen-up to verdict', async ({ page }) => {
+  const times = [];
+  await searchFor(page, '');
+  for (const literal of PAGES) {
+    await page.getByRole('textbox').fill(literal);
+    await press(page, new RegExp(`^${literal},`));
+    await timed(page, () => press(page, 'Practice'));
+    for (const stroke of await strokesOf(literal)) {
+      times.push(await timed(page, () => draw(page, [stroke])));
+    }
+    for (const button of ['Finish', 'Done', 'Back']) await press(page, button);
+  }
+  report('Pen-up to verdict', times);
+});
+
+test('tabs and pages', async ({ page }) => {
+  const time = async (name, action) => report(name, [await timed(page, action)]);
+  for (const tab of ['Paths', 'Exposed', 'Discover', 'Home']) {
+    await time(tab, () => openTab(page, tab));
+  }
+  await time('Settings', () => press(page, 'Settings'));
+  await press(page, 'Back');
+  await time('Session Setup', () => press(page, /Start practice/));
+  await time('Practice', () => press(page, 'Start'));
+  await press(page, /Show me|Watch/);
+  await draw(page, (await strokesOf('鬱')).slice(-3));
+  await press(page, 'Leave the session');
+  await time('Home after an answer', () => press(page, 'Leave'));
+
+  const [kanji, words] = [[], []];
+  await time('Search', () => press(page, 'Search'));
+  for (const literal of PAGES) {
+    await timed(page, () => page.getByRole('textbox').fill(literal));
+    kanji.push(await timed(page, () => press(page, new RegExp(`^${literal},`))));
+    const word = page.getByTestId(/^w_/).filter({ visible: true }).first();
+    words.push(await timed(page, () => word.click()));
+    await press(page, 'Back');
+    await press(page, 'Back');
+  }
+  report('Kanji Page', kanji);
+  report('Word Page', words);
+});
