@@ -15,7 +15,7 @@ export async function pullPage(api: Api, since: string): Promise<PullReply> {
   return pullReplySchema.parse(data);
 }
 
-export async function pushPage(api: Api, page: Partial<PushRequest>): Promise<PushReply> {
+export async function pushPage(api: Api, page: PushRequest): Promise<PushReply> {
   const { data } = await api.put('/progress', page, { timeout: PAGE_TIMEOUT_MS });
   return pushReplySchema.parse(data);
 }

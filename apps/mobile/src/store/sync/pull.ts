@@ -1,5 +1,6 @@
 import type { PullReply } from '@fudemichi/protocol';
 import { pullPage } from '../../api/progress';
+import { letScreensRun } from '../../lib/turnTaking';
 import { cursorMoved, type Account } from '../account/account';
 import { storeRows } from '../learner';
 import type { Shelf } from '../storage/shelf';
@@ -17,6 +18,8 @@ export function pullChanges(account: Account): AppThunk<Promise<number>> {
     let page: PullReply;
     do {
       page = await pullPage(api, getState().account.cursor);
+      // Reading a page and storing it each take a frame or two.
+      await letScreensRun();
       requireSameSignIn(getState(), account);
       dispatch(
         storeRows({
