@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { UNKNOWN_MAILBOX } from '../../server/test/mailCatcher';
+import { codeIn } from '../src/lib/typedCode';
 import { launch, press, returnToApp, type } from '../test/app';
 import { deviceWith, freshDevice, NOON, storedOn } from '../test/device';
 import { progressRow } from '../test/rows';
@@ -52,6 +53,21 @@ async function signOut() {
   await press('Sign out');
   await press('Sign out of this device');
 }
+
+describe('the code field', () => {
+  test.each([
+    '０１２３４５',
+    ' 012 345\n',
+    '012-345',
+    'Your sign-in code is 012345\n\nIt works once, within 10 minutes.',
+  ])('reads %j as the code', text => {
+    expect(codeIn(text, '')).toBe('012345');
+  });
+
+  test.each(['0', '012345'])('starts anew when %j follows a complete code', added => {
+    expect(codeIn(`999999${added}`, '999999')).toBe(added);
+  });
+});
 
 describe('signing in', () => {
   test('is not offered by a build with no server', async () => {
@@ -179,6 +195,14 @@ describe('a sync', () => {
     await act(async () => device.watch.deliver(JSON.stringify(report)));
 
     await waitFor(async () => expect((await rowsOf(user)).sessions).toHaveLength(1));
+  });
+
+  test('that fails says so', async () => {
+    const apiUrl = `${server.url}/wrong-path`;
+
+    await openSettings(await signedInDevice(server, user, PRACTISED, { apiUrl }));
+
+    expect(await screen.findByText(/Your progress is safe on this device/)).toBeVisible();
   });
 
   test('that waited offline runs when the network is back', async () => {

@@ -28,7 +28,7 @@ export function CodeScreen({ route, navigation }: ScreenProps<'SignInCode'>): Re
   }, [account, navigation]);
 
   const change = (text: string): void => {
-    const digits = codeIn(text);
+    const digits = codeIn(text, code);
     if (check.isBusy || digits === code) return;
     setCode(digits);
     check.clearError();
@@ -36,7 +36,7 @@ export function CodeScreen({ route, navigation }: ScreenProps<'SignInCode'>): Re
   };
 
   return (
-    <Page title="Check your email">
+    <Page title="Your code">
       <Scroll>
         <View className="gap-4 pt-5">
           <Field
@@ -49,8 +49,8 @@ export function CodeScreen({ route, navigation }: ScreenProps<'SignInCode'>): Re
             error={check.error}
           />
           <Text type="prose" tone="soft-ink">
-            We sent it to <Text type="prose">{email}</Text>. It works for {CODE_MINUTES} minutes. If
-            it does not come, look in your spam folder.
+            We emailed a code to <Text type="prose">{email}</Text>. It works for {CODE_MINUTES}{' '}
+            minutes. If it does not come, look in your spam folder.
           </Text>
           <ResendButton email={email} onSent={() => change('')} />
         </View>
@@ -58,7 +58,7 @@ export function CodeScreen({ route, navigation }: ScreenProps<'SignInCode'>): Re
       <Footer>
         <Button
           label="Sign in"
-          disabled={code.length < CODE_LENGTH}
+          disabled={code.length !== CODE_LENGTH}
           busy={check.isBusy}
           onPress={() => check.submit(code)}
         />

@@ -5,9 +5,12 @@ import { reasonFor } from '../../api/client';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Footer } from '../../components/Footer';
+import { LinkIcon, RefreshCwIcon } from '../../components/icons';
 import { Note } from '../../components/Note';
 import { Page } from '../../components/Page';
+import { Row } from '../../components/Row';
 import { Scroll } from '../../components/Scroll';
+import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useLastEmail } from '../../hooks/useAccount';
 import { useAskForCode } from '../../hooks/useSignIn';
@@ -54,14 +57,17 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
             onSubmitEditing={send}
             error={error}
           />
-          <Text type="prose" tone="soft-ink">
-            We will email you a code, so there is no password. A new address gets a new account.
-          </Text>
-          <Text type="prose" tone="soft-ink">
-            An account keeps your progress on all your devices and lets you connect study tools.
-            Everything else works without one.
-          </Text>
+          <Text tone="soft-ink">No password is needed. A new address gets a new account.</Text>
         </View>
+        <Section title="With an account">
+          <Row icon={RefreshCwIcon} title="Sync" detail="The same progress on all your devices" />
+          <Row
+            icon={LinkIcon}
+            title="Study tools"
+            detail="Write what you meet in other apps"
+            hairline={false}
+          />
+        </Section>
       </Scroll>
       <Footer>
         <Button label="Email me a code" busy={asking.isPending} onPress={send} />

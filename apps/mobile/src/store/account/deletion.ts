@@ -2,6 +2,7 @@ import { deleteAccount } from '../../api/accounts';
 import { TOKEN_KEY } from '../../api/client';
 import { clearLearner } from '../learner';
 import type { AppState, AppThunk } from '../store';
+import { toastShown } from '../toast';
 import { deletionAsked, ownerForgotten, selectAccount, signedOut } from './account';
 
 export const selectIsDeleting = (state: AppState): boolean => state.account.standing === 'deleting';
@@ -9,8 +10,10 @@ export const selectIsDeleting = (state: AppState): boolean => state.account.stan
 /** Empties the device at once. The account's token is kept only for `finishDeletion`. */
 export function deleteAllData(): AppThunk {
   return (dispatch, getState) => {
-    dispatch(selectAccount(getState()) ? deletionAsked() : ownerForgotten());
+    const account = selectAccount(getState());
+    dispatch(account ? deletionAsked() : ownerForgotten());
     dispatch(clearLearner());
+    if (!account) dispatch(toastShown({ message: 'Your data was deleted from this device.' }));
   };
 }
 
@@ -22,6 +25,7 @@ export function finishDeletion(): AppThunk<Promise<void>> {
     // A quicker try may have finished meanwhile, and the token may be a new account's by now.
     if (!selectIsDeleting(getState())) return;
     dispatch(signedOut());
+    dispatch(toastShown({ message: 'Your account and all its data were deleted.' }));
     await services.secureStore.remove(TOKEN_KEY);
   };
 }

@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CloudOffIcon, TrashIcon } from '../../../components/icons';
-import { Note } from '../../../components/Note';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { useAccount, useLastEmail } from '../../../hooks/useAccount';
 import { useDeleteAllData } from '../../../hooks/useDeleteAllData';
-import { useToast } from '../../../hooks/useToast';
+import { NoteBelowRow } from './NoteBelowRow';
 
 const WHAT_STAYS = 'The dictionary, your settings and any purchase stay. This cannot be undone.';
 const STILL_OWED =
@@ -26,13 +24,11 @@ export function DeleteAllData(): ReactNode {
   const { isWaiting, deleteAll } = useDeleteAllData();
   const account = useAccount();
   const email = useLastEmail();
-  const toast = useToast();
 
   const keep = (): void => setAsking(false);
   const confirm = (): void => {
     setAsking(false);
     deleteAll();
-    toast('Your data was deleted from this device.');
   };
 
   return (
@@ -44,11 +40,7 @@ export function DeleteAllData(): ReactNode {
         trailing={null}
         onPress={() => setAsking(true)}
       />
-      {isWaiting && (
-        <View className="pt-3">
-          <Note icon={CloudOffIcon} message={STILL_OWED} />
-        </View>
-      )}
+      {isWaiting && <NoteBelowRow icon={CloudOffIcon} message={STILL_OWED} />}
       <Sheet
         open={asking}
         title="Delete all data?"
