@@ -4,7 +4,9 @@ import { readSettings } from './settings';
 async function main(): Promise<void> {
   const app = await startServer(readSettings(process.env));
   // Closing waits for the requests under way. The process then ends, having nothing left to do.
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
+  // A signal can come twice, because npm passes on the one that a terminal or systemd sent to both.
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (closing ??= app.close()));
 }
 
 main().catch((error: NodeJS.ErrnoException) => {

@@ -32,6 +32,8 @@ function buildServer(dependencies: Dependencies): FastifyInstance {
     throw new ApiError(404, 'not_found', 'There is no such route.');
   });
   app.addHook('onSend', async (_request, reply) => {
+    // A phone would otherwise keep a learner's rows in its HTTP cache, out of reach of a deletion.
+    reply.header('cache-control', 'no-store');
     // A connection kept alive after its last reply would hold up a shutdown for over a minute.
     if (!app.server.listening) reply.header('connection', 'close');
   });

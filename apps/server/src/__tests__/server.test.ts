@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { aProgressRow } from '../../test/rows';
@@ -50,6 +51,23 @@ test.each([
   expect([reply.statusCode, reply.json()]).toEqual([status, { code, message: expect.any(String) }]);
 });
 
+test('a reply may not be cached', async () => {
+  const reply = await (await server.signIn()).send('GET', '/progress');
+
+  expect(reply.headers['cache-control']).toBe('no-store');
+});
+
+test('the dev entry with no PostgreSQL says so in one line, and ends without an error', () => {
+  const { status, stdout } = spawnSync(process.execPath, ['--import', 'tsx', '../../dev/main.ts'], {
+    cwd: __dirname,
+    // This folder has no PostgreSQL socket in it.
+    env: { PGHOST: __dirname },
+    encoding: 'utf8',
+  });
+
+  expect([status, stdout]).toEqual([0, expect.stringMatching(/^No PostgreSQL to use .*\n$/)]);
+});
+
 describe('the production entry', () => {
   test('refuses to start without a setting, and names it', async () => {
     await expect(spawnServer({ ...server.environment, SMTP_URL: '' })).rejects.toThrow(
@@ -57,13 +75,14 @@ describe('the production entry', () => {
     );
   });
 
-  test('on SIGTERM finishes the request under way, then ends', async () => {
+  test('on SIGTERM, even a repeated one, finishes the request under way, then ends', async () => {
     const running = await spawnServer(server.environment);
     const ended = once(running.process, 'exit');
 
-    const reply = await pushInterrupted(running.url, () => {
+    const reply = await pushInterrupted(running.url, async () => {
       running.process.kill('SIGTERM');
-      return sleep(200);
+      await sleep(200);
+      running.process.kill('SIGTERM');
     });
 
     const [exitCode] = await ended;

@@ -30,7 +30,8 @@ export async function readChanges(
     .select(['kind', 'revision', 'body'])
     .where('account_id', '=', accountId)
     .where('revision', '>', since)
-    .where('kind', 'in', kinds)
+    // Naming every kind can tempt the planner to read and sort all of the account's rows.
+    .$if(kinds.length < ROW_KINDS.length, query => query.where('kind', 'in', kinds))
     .orderBy('revision')
     .limit(PAGE_ROWS + 1)
     .execute();
