@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, itemKindOf, timestamp } from '../src';
+import {
+  DAY_MS,
+  itemKindOf,
+  timestamp,
+  type Exposure,
+  type ItemProgress,
+  type Session,
+} from '../src';
 
 export const NOON = Date.parse('2027-03-10T12:00:00Z');
 
-export const daysAgo = days => timestamp(NOON - days * DAY_MS);
+export const daysAgo = (days: number) => timestamp(NOON - days * DAY_MS);
 
-export const progressRow = (item_id, fields = {}) => ({
+export const progressRow = (item_id: string, fields = {}): ItemProgress => ({
   item_id,
   item_kind: itemKindOf(item_id),
   level: 0,
@@ -18,7 +25,7 @@ export const progressRow = (item_id, fields = {}) => ({
   ...fields,
 });
 
-export const exposureRow = (item_id, fields = {}) => ({
+export const exposureRow = (item_id: string, fields = {}): Exposure => ({
   id: randomUUID(),
   item_id,
   source: 'manual',
@@ -33,7 +40,7 @@ export const exposureRow = (item_id, fields = {}) => ({
   ...fields,
 });
 
-export const sessionRow = (fields = {}) => ({
+export const sessionRow = (fields = {}): Session => ({
   id: randomUUID(),
   started_at: daysAgo(0),
   finished_at: null,
@@ -44,7 +51,8 @@ export const sessionRow = (fields = {}) => ({
   ...fields,
 });
 
-export const fadingRow = (item_id, days = 2) =>
+export const fadingRow = (item_id: string, days = 2) =>
   progressRow(item_id, { last_reviewed: daysAgo(days), updated_at: daysAgo(days) });
 
-export const progressAmong = rows => id => rows.find(row => row.item_id === id);
+export const progressAmong = (rows: ItemProgress[]) => (id: string) =>
+  rows.find(row => row.item_id === id);
