@@ -57,7 +57,7 @@ export async function openDependencies(
     stores,
     providers: providersWithout(providers, settings.TOOLS_OFF),
     syncQueue: await openSyncQueue(settings.DATABASE_URL, log),
-    importer: openImporter(),
+    importer: openImporter(log),
   };
 }
 

@@ -13,15 +13,20 @@ export const TOOL_NAMES: Record<Tool, string> = {
   list: 'Word list',
 };
 
+const TOKEN_OR_FILE = 'Send {"token": "…"} as JSON, or a file in the multipart field "file".';
+
 /** A token goes into a header, and for Bunpro between quotes, so it holds no space or quote. */
-export const connectRequestSchema = z.object({
-  token: z
-    .string()
-    .trim()
-    .min(1, 'Paste your token first.')
-    .max(500, 'That is too long to be a token. Copy it again.')
-    .regex(/^[\w.~+/=-]*$/, 'A token has only letters, digits and dashes. Copy it again.'),
-});
+export const connectRequestSchema = z.object(
+  {
+    token: z
+      .string(TOKEN_OR_FILE)
+      .trim()
+      .min(1, 'Paste your token first.')
+      .max(500, 'That is too long to be a token. Copy it again.')
+      .regex(/^[\w.~+/=-]*$/, 'A token has only letters, digits and dashes. Copy it again.'),
+  },
+  TOKEN_OR_FILE,
+);
 
 export const disconnectQuerySchema = z.object({
   exposures: z.enum(['keep', 'remove']).default('keep'),

@@ -45,6 +45,11 @@ test.each([
     'an exporter’s lines above the header',
     'Exported,2025-06-01\n単語,意味\n学校,school\n先生,teacher',
   ],
+  ['comments above the header', '# Exported: today\n単語,意味\n学校,school\n先生,teacher'],
+  [
+    'Anki’s settings, saved again by a spreadsheet',
+    '#separator:tab;;\n#deck column:1;;\n初級;学校;校舎\n中級;先生;教師',
+  ],
   ['words on one line', '学校, 先生'],
   ['a meaning after a dash', '学校 - school\n先生 - teacher, doctor'],
   ['the reading first', 'がっこう,学校,school\nせんせい,先生,teacher'],
@@ -72,6 +77,10 @@ test.each([
   ['学校,\n先生,teacher', '学校'],
 ])('the first word of %j is not taken for a heading', async (text, first) => {
   expect(await wordsIn(text)).toEqual([first, '先生']);
+});
+
+test('two spellings on one line do not cut a list of one column in two', async () => {
+  expect(await wordsIn('足; 脚\n手\n目\n耳\n口')).toEqual([...'足脚手目耳口']);
 });
 
 test('a word whose kanji cell is empty is taken in kana', async () => {

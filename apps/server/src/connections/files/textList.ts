@@ -16,11 +16,16 @@ const SEPARATORS = new Map([
 /** Spaces and colons are too common within a cell to be guessed at. */
 const GUESSABLE = ['\t', ';', ',', '|'];
 const SAMPLE_ROWS = 50;
+/** For the expected separator, so that a stray `足; 脚` does not cut a list of one column in two. */
+const HEAD_START = 0.25;
 
 /** Anki opens a file with lines such as `#separator:tab`. */
 const SETTING_LINES = /^(#[a-z ]+:.*[\r\n]+)*/i;
 /** Columns that Anki adds to a note's own fields. A deck's name is often Japanese. */
 const EXTRA_COLUMNS = ['guid column', 'notetype column', 'deck column', 'tags column'];
+const ANKI_SETTINGS = ['separator', 'html', 'columns', ...EXTRA_COLUMNS];
+/** What a spreadsheet adds after a setting, as in `#html:true;;;`. */
+const EMPTY_CELLS = /(?<=[^\t;,])[\t;,]+$/;
 
 const AS_PEOPLE_WRITE = {
   relax_column_count: true,
@@ -30,22 +35,35 @@ const AS_PEOPLE_WRITE = {
 
 function settingsIn(lines: string): Map<string, string> {
   const settings = [...lines.toLowerCase().matchAll(/^#(.+?):(.*)$/gm)];
-  return new Map(settings.map(([, key, value]) => [key, value.trim() || value]));
+  return new Map(
+    settings
+      .filter(([, key]) => ANKI_SETTINGS.includes(key))
+      .map(([, key, value]) => [key, (value.trim() || value).replace(EMPTY_CELLS, '')]),
+  );
 }
 
-/** The separator that cuts most rows into the same number of cells. */
-function guessSeparator(text: string): string {
-  const agreements = GUESSABLE.map(delimiter => {
-    const rows = parse(text, {
-      ...AS_PEOPLE_WRITE,
-      delimiter,
-      to: SAMPLE_ROWS,
-      skip_records_with_error: true,
-    });
-    const widths = rows.map(cells => cells.length).filter(width => width > 1);
-    return Math.max(0, ...widths.map(width => widths.filter(other => other === width).length));
+/** The share of the first rows that the separator cuts into the same number of cells. */
+function agreementOn(text: string, delimiter: string): number {
+  const rows = parse(text, {
+    ...AS_PEOPLE_WRITE,
+    delimiter,
+    to: SAMPLE_ROWS,
+    skip_empty_lines: true,
+    skip_records_with_error: true,
   });
-  return GUESSABLE[agreements.indexOf(Math.max(...agreements))];
+  const widths = rows.map(cells => cells.length).filter(width => width > 1);
+  const shares = widths.map(width => widths.filter(other => other === width).length / rows.length);
+  return Math.max(0, ...shares);
+}
+
+/** A spreadsheet that saves Anki's export with semicolons leaves `#separator:tab` standing. */
+function findSeparator(text: string, named = 'tab'): string {
+  const expected = SEPARATORS.get(named) ?? named;
+  const candidates = [...new Set([expected, ...GUESSABLE])].filter(Boolean);
+  const scores = candidates.map(
+    separator => agreementOn(text, separator) + (separator === expected ? HEAD_START : 0),
+  );
+  return candidates[scores.indexOf(Math.max(...scores))];
 }
 
 function parseRows(text: string, delimiter: string): string[][] {
@@ -64,14 +82,14 @@ export async function readTextList(path: string): Promise<Table[]> {
   const opening = SETTING_LINES.exec(text)?.[0] ?? '';
   const settings = settingsIn(opening);
   const body = text.slice(opening.length);
-  const named = settings.get('separator');
-  const separator = named ? (SEPARATORS.get(named) ?? named) : guessSeparator(body);
+  const separator = findSeparator(body, settings.get('separator'));
 
   const lines = parseRows(body, separator);
   checkEntryCount(lines.length);
-  const { names, rows } = opening
-    ? { names: settings.get('columns')?.split(separator) ?? [], rows: lines }
-    : splitHeading(lines);
+  const { names, rows } =
+    settings.size > 0
+      ? { names: settings.get('columns')?.split(separator) ?? [], rows: lines }
+      : splitHeading(lines);
 
   const columnOf = (setting: string): number => Number(settings.get(setting)) - 1;
   const extras = EXTRA_COLUMNS.map(columnOf);

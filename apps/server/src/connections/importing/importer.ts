@@ -1,5 +1,6 @@
 /** Reading a deck and looking up its words takes seconds, so it is done on other threads. */
 import { MINUTE_MS, type Tool } from '@fudemichi/study';
+import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 import { ApiError } from '../../errors';
 import type { Report } from '../studied';
@@ -16,9 +17,10 @@ export interface Importer {
   close(): Promise<void>;
 }
 
-export function openImporter(): Importer {
+export function openImporter(log: Logger): Importer {
   const pool = new Piscina({
     filename: require.resolve('./worker'),
+    name: 'match',
     execArgv: ['--require', require.resolve('tsx/cjs')],
     // Each thread holds the dictionary in memory, so there are few and they do not linger.
     minThreads: 0,
@@ -26,10 +28,12 @@ export function openImporter(): Importer {
     idleTimeout: 10 * MINUTE_MS,
     resourceLimits: { maxOldGenerationSizeMb: 2048 },
   });
+  pool.on('error', err => log.error({ err }, 'A thread of the importer failed'));
 
   function refuseIfTooHeavy(error: NodeJS.ErrnoException): Refusal {
-    if (error.name === 'AbortError' || error.code === 'ERR_WORKER_OUT_OF_MEMORY')
+    if (error.name === 'AbortError' || error.code === 'ERR_WORKER_OUT_OF_MEMORY') {
       return { refusal: TOO_HEAVY };
+    }
     throw error;
   }
 
@@ -42,7 +46,7 @@ export function openImporter(): Importer {
       if ('refusal' in result) throw new ApiError(422, 'unreadable_file', result.refusal);
       return result;
     },
-    match: report => pool.run(report, { name: 'match' }),
+    match: report => pool.run(report),
     close: () => pool.destroy(),
   };
 }

@@ -12,6 +12,11 @@ const LEVELS = ['beginner', 'adept', 'seasoned', 'expert', 'master'] as const;
 const idSchema = z.union([z.string(), z.number()]).transform(String);
 const relationships = z.object({ reviewable: z.object({ data: z.object({ id: idSchema }) }) });
 
+/** A list without the rows of a shape that we do not know. */
+function familiarRows<Row>(row: z.ZodType<Row>): z.ZodType<Row[]> {
+  return z.array(row.nullable().catch(null)).transform(rows => rows.filter(one => one !== null));
+}
+
 const userSchema = z.object({ user: z.object({ data: z.object({}) }) });
 const reviewSchema = z.object({
   relationships,
@@ -28,16 +33,18 @@ const reviewableSchema = z.object({
 const levelPageSchema = z.object({
   reviews: z.object({
     data: z.array(reviewSchema.nullable().catch(null)),
-    included: z.array(reviewableSchema.nullable().catch(null)).default([]),
+    included: familiarRows(reviewableSchema).default([]),
   }),
   pagy: z.object({ pages: z.int() }),
 });
 const ghostsSchema = z.object({
   reviews: z.object({
-    data: z.array(z.object({ relationships, attributes: z.object({ is_slain: z.boolean() }) })),
+    data: familiarRows(
+      z.object({ relationships, attributes: z.object({ is_slain: z.boolean() }) }),
+    ),
   }),
 });
-const answersSchema = z.array(
+const answersSchema = familiarRows(
   z.object({
     time: isoTimeSchema,
     status: z.boolean(),
@@ -109,7 +116,7 @@ async function* reviewsAt(
     pages = pagy.pages;
     for (const row of reviews.data) {
       const id = row?.relationships.reviewable.data.id;
-      const reviewable = reviews.included.find(included => included?.id === id);
+      const reviewable = reviews.included.find(included => included.id === id);
       yield row && reviewable
         ? {
             key: `${type}:${id}`,
