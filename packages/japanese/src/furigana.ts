@@ -78,6 +78,13 @@ function groupSteps(all: Letter[], at: number, unread: string): Step[] {
   return steps;
 }
 
+/** Whatever 各 is read as in 各々, it is said twice. */
+function splitRepeat(part: FuriganaPart): FuriganaPart[] {
+  const [, kanji] = part.text.match(/^(.)々$/u) ?? [];
+  const [, sound] = part.reading?.match(/^(.+)\1$/) ?? [];
+  return kanji && sound ? [kanji, '々'].map(text => ({ text, reading: sound })) : [part];
+}
+
 function cheapestRoute(
   length: number,
   reading: string,
@@ -117,7 +124,7 @@ function partsAlong(route: Route, letters: Letter[], reading: string): FuriganaP
     at += step.letters;
     read += step.kana;
   }
-  return joinPlainParts(parts);
+  return joinPlainParts(parts.flatMap(splitRepeat));
 }
 
 /** `readingsOf` gives a kanji's readings as KANJIDIC writes them: コウ, い.く, -ゆ.き. */

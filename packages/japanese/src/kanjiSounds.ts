@@ -10,7 +10,9 @@ function withOkurigana(reading: string): string[] {
   const [stem, okurigana = ''] = toHiragana(reading).replace(/-/g, '').split('.');
   const sounds = [stem, ...[...okurigana].map((_, last) => stem + okurigana.slice(0, last + 1))];
   const nounEnding = okurigana && NOUN_ENDINGS[VERB_ENDINGS.indexOf(okurigana.slice(-1))];
-  return nounEnding ? [...sounds, stem + okurigana.slice(0, -1) + nounEnding] : sounds;
+  if (nounEnding) sounds.push(stem + okurigana.slice(0, -1) + nounEnding);
+  if (/^[むぶ]$/.test(okurigana)) sounds.push(`${stem}ん`);
+  return sounds;
 }
 
 /** かみ is がみ in 手紙, and ほん is ぽん in 一本. */

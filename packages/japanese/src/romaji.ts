@@ -41,11 +41,11 @@ const SAME_SOUND: Record<string, string> = {
   ー: '', // The hyphen of "o-kane" only divides.
 };
 
-/** Particles spelt as they sound ("konnichiwa"), and the sounds of loanwords ("pātī"). */
-const OTHER_SPELLING: Record<string, string> = {
-  わ: 'は',
-  お: 'を',
-  え: 'へ',
+/** Romaji spells these as they sound: "konnichiwa". */
+const PARTICLES: Record<string, string> = { わ: 'は', お: 'を', え: 'へ' };
+
+/** The "ti" of "pātī" is not the keyboard's ち. */
+const LOANWORD_SOUNDS: Record<string, string> = {
   ち: 'てぃ',
   つ: 'とぅ',
   づ: 'どぅ',
@@ -80,8 +80,9 @@ function lengthenersOf(mora = ''): string[] {
 function choicesAt(morae: string[], index: number, hasLongMarks: boolean): MoraChoices {
   const [before, mora, after] = [morae[index - 1], morae[index], morae[index + 1]];
   const exact = mora in SAME_SOUND ? [mora, SAME_SOUND[mora]] : [mora];
-  const guessed =
-    mora in OTHER_SPELLING && (before || !'わおえ'.includes(mora)) ? [OTHER_SPELLING[mora]] : [];
+  const guessed = mora in LOANWORD_SOUNDS ? [LOANWORD_SOUNDS[mora]] : [];
+  const startsAWord = !before && after;
+  if (mora in PARTICLES && !startsAWord) guessed.push(PARTICLES[mora]);
   if (before && mora in WITHOUT_N) guessed.push((before === 'ん' ? '' : 'ん') + WITHOUT_N[mora]);
 
   const longVowels = lengthenersOf(before);
@@ -99,10 +100,23 @@ function choicesAt(morae: string[], index: number, hasLongMarks: boolean): MoraC
 /** Reads Hepburn, Kunrei or keyboard romaji. Null when the text is none of them, as "cat" is not. */
 export function readRomaji(text: string): Romaji | null {
   const letters = text.toLowerCase().normalize('NFD');
-  if (!/^[a-z]/.test(letters)) return null;
+  // A keyboard reads "cake" as かけ, but no one who means かけ types that.
+  if (!/^[a-z]/.test(letters) || /c[aiueo]/.test(letters)) return null;
   const kana = toKana(RESPELLINGS.reduce((typed, [from, to]) => typed.replace(from, to), letters));
   if (!isKana(kana)) return null;
 
   const hasLongMarks = new RegExp(LONG_MARK).test(letters);
   return { kana, morae: moraeOf(kana).map((_, index, all) => choicesAt(all, index, hasLongMarks)) };
+}
+
+/** わたしはいく for "watashi wa iku". Null unless every word of the text is romaji. */
+export function readRomajiSentence(text: string): string | null {
+  const words = text.split(/[\s,.!?]+/).filter(Boolean);
+  let sentence = '';
+  for (const word of words) {
+    const kana = readRomaji(word)?.kana;
+    if (!kana) return null;
+    sentence += PARTICLES[kana] ?? kana;
+  }
+  return words.length > 1 ? sentence : null;
 }

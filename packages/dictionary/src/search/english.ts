@@ -36,8 +36,7 @@ function termOf({ words, isVerb }: Headword): string[] {
   return fits ? [words.join('') + (isVerb ? '01' : '00')] : [];
 }
 
-export function glossTerms(gloss: string): string[] {
-  const words = englishWords(gloss);
+export function glossTerms(words: string[]): string[] {
   return [...words, ...termOf(headwordOf(words))];
 }
 
@@ -54,10 +53,8 @@ const S_RULES: SuffixRule[] = [
   [/([sxzho])es$/, '$1'],
   [/ies$/, 'y'],
 ];
-const NOUN_AND_ADJECTIVE_RULES: SuffixRule[] = [
-  ...S_RULES,
-  [/ves$/, 'f'],
-  [/ves$/, 'fe'],
+const PLURAL_RULES: SuffixRule[] = [...S_RULES, [/ves$/, 'f'], [/ves$/, 'fe']];
+const COMPARATIVE_RULES: SuffixRule[] = [
   [/(...)(er|est)$/, '$1'],
   [/(...e)(r|st)$/, '$1'],
   [/(.)\1(er|est)$/, '$1'],
@@ -73,22 +70,43 @@ const VERB_RULES: SuffixRule[] = [
   [/ying$/, 'ie'],
 ];
 
-function basesOf(word: string, rules: SuffixRule[], irregular: Map<string, string>): string[] {
-  const base = irregular.get(word);
+/** A wrong guess is in no gloss, and finds nothing. */
+function basesOf(word: string, rules: SuffixRule[], irregular?: Map<string, string>): string[] {
+  const base = irregular?.get(word);
   if (base) return [base];
   return rules.filter(([suffix]) => suffix.test(word)).map(rule => word.replace(...rule));
 }
 
-/** The whole glosses that a query may be inflected from. A wrong guess is in no gloss, and finds nothing. */
-export function baseGlossTerms(query: string[]): string[] {
-  if (query.length === 0) return [];
+function verbBaseTerms(query: string[]): string[] {
+  const [first = '', ...rest] = headwordOf(query).words;
+  return basesOf(first, VERB_RULES, IRREGULAR_VERBS).flatMap(verb =>
+    termOf({ words: [verb, ...rest], isVerb: true }),
+  );
+}
+
+function lastWordBaseTerms(query: string[], basesOfLast: (word: string) => string[]): string[] {
   const { words } = headwordOf(query);
+  return basesOfLast(words[words.length - 1] ?? '').flatMap(base =>
+    termOf({ words: [...words.slice(0, -1), base], isVerb: false }),
+  );
+}
+
+/** The whole glosses that a query may be a tense or a plural of. */
+export function baseGlossTerms(query: string[]): string[] {
   return [
-    ...basesOf(words[0], VERB_RULES, IRREGULAR_VERBS).flatMap(verb =>
-      termOf({ words: [verb, ...words.slice(1)], isVerb: true }),
-    ),
-    ...basesOf(words[words.length - 1], NOUN_AND_ADJECTIVE_RULES, IRREGULAR_NOUNS).flatMap(noun =>
-      termOf({ words: [...words.slice(0, -1), noun], isVerb: false }),
-    ),
+    ...verbBaseTerms(query),
+    ...lastWordBaseTerms(query, word => basesOf(word, PLURAL_RULES, IRREGULAR_NOUNS)),
   ];
+}
+
+/** "Big" for "bigger" and "biggest". */
+export function uncomparedGlossTerms(query: string[]): string[] {
+  return lastWordBaseTerms(query, word => basesOf(word, COMPARATIVE_RULES));
+}
+
+/** A noun that takes する is glossed as a noun, so "cleaning" also has to answer "to clean". */
+export function verbTerms(gloss: string[]): string[] {
+  return gloss[0]?.endsWith('ing')
+    ? verbBaseTerms(gloss)
+    : termOf({ ...headwordOf(gloss), isVerb: true });
 }

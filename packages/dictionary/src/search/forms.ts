@@ -1,16 +1,33 @@
 /** The rows of `word_forms`, as the build writes them and search reads them. */
-import { ROOTS, toHiragana, type Root } from '@fudemichi/japanese';
+import { hasKatakana, ROOTS, toHiragana, type Root } from '@fudemichi/japanese';
+import { TYPED_SHAPES } from '../words';
 
 /**
  * Everything is ranked by cost, which is about 10 × ln(rank): 46 for する, 70 for the thousandth
  * word, 100 for the last common one. Ten more means about three times as rare.
  */
-export const EVERYDAY_COST = 74;
+export const EVERYDAY_COST = 70;
 export const COMMON_COST = 104;
+
+const TWO_SHAPED_KANJI = new RegExp(Object.keys(TYPED_SHAPES).join('|'), 'g');
+
+/** One width, one letter case, and one shape for a kanji that has two. */
+export function plainText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(TWO_SHAPED_KANJI, kanji => TYPED_SHAPES[kanji] ?? kanji);
+}
 
 /** One key for ネコ, ﾈｺ and ねこ, and one for Ｔシャツ and tシャツ. */
 export function formKey(text: string): string {
-  return toHiragana(text.normalize('NFKC').toLowerCase());
+  return toHiragana(plainText(text));
+}
+
+/** What a key leaves out: whether a form has no katakana (0), no other kana (1) or both kinds (2). */
+export function katakanaUse(text: string): number {
+  if (!hasKatakana(text)) return 0;
+  return /[ぁ-ゖ]/.test(text) ? 2 : 1;
 }
 
 /** SQL for the end of the range of keys that start with the given one. */

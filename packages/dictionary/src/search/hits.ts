@@ -33,26 +33,27 @@ export function firstOfEach<Value>(values: Value[], keyOf: (value: Value) => unk
 }
 
 interface HitRow extends WordRow {
-  variant_text: string | null;
-  variant_reading: string;
-  variant_furigana: string;
+  variant: [text: string, reading: string, furigana: string] | null;
 }
+
+// One JSON value, since a pasted page has hundreds of words and each cell of a row is slow to hand over.
+const WORDS_AS_MATCHED = `
+  SELECT json_group_array(json_object(
+    'id', words.id, 'text', words.text, 'reading', words.reading, 'furigana', words.furigana,
+    'common', common, 'glosses', senses ->> format('$[%d][0]', asked.value ->> 2),
+    'variant', iif(variant.number, json_array(variant.text, variant.reading, variant.furigana), NULL)
+  ) ORDER BY asked.key) AS answers
+  FROM json_each(?) AS asked
+  CROSS JOIN words ON words.number = asked.value ->> 0
+  LEFT JOIN word_variants AS variant ON variant.number = asked.value ->> 1`;
 
 /** One result for each hit, in one statement. A particle that comes fifty times is read once. */
 export async function resultsOf(db: Database, hits: Hit[]): Promise<WordResult[]> {
   if (hits.length === 0) return [];
   const keys = hits.map(({ word, variant, sense }) => `[${word},${variant},${sense}]`);
   const asked = [...new Set(keys)];
-  const rows = await db.select<HitRow>(
-    `SELECT words.id, words.text, words.reading, words.furigana, common,
-            senses -> (asked.value ->> 2) -> 0 AS glosses, variant.text AS variant_text,
-            variant.reading AS variant_reading, variant.furigana AS variant_furigana
-     FROM json_each(?) AS asked
-     JOIN words ON words.number = asked.value ->> 0
-     LEFT JOIN word_variants AS variant ON variant.number = asked.value ->> 1
-     ORDER BY asked.key`,
-    [`[${asked.join()}]`],
-  );
+  const [{ answers }] = await db.select<{ answers: string }>(WORDS_AS_MATCHED, [`[${asked}]`]);
+  const rows: HitRow[] = JSON.parse(answers);
   const words = Object.fromEntries(rows.map((row, index) => [asked[index], asMatched(row)]));
   return hits.map(({ endings }, index) => ({
     word: words[keys[index]],
@@ -61,7 +62,7 @@ export async function resultsOf(db: Database, hits: Hit[]): Promise<WordResult[]
 }
 
 function asMatched(row: HitRow): WordResult['word'] {
-  const { variant_text: text, variant_reading: reading, variant_furigana: furigana } = row;
-  const word = toWord(row);
-  return text ? { ...word, text, reading, furigana: unpackFurigana(text, furigana) } : word;
+  if (!row.variant) return toWord(row);
+  const [text, reading, furigana] = row.variant;
+  return { ...toWord(row), text, reading, furigana: unpackFurigana(text, furigana) };
 }

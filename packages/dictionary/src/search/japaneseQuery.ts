@@ -1,13 +1,11 @@
-import { hasKatakana } from '@fudemichi/japanese';
 import type { Database } from '../database';
-import { COMMON_COST, formKey } from './forms';
+import { COMMON_COST, formKey, katakanaUse } from './forms';
 import { bestFirst, type RankedHit } from './hits';
 import { findCompletions, findSpelled, type SpellingHit } from './spellings';
 
 enum Tier {
-  /** 痛い leads for いたい, however common いる + たい is. */
-  CommonAsWritten,
-  RareOrConjugated,
+  Common,
+  Rare,
   OtherKana,
   UnlikelyConjugation,
   Completion,
@@ -19,10 +17,22 @@ export interface JapaneseHits {
   isOneWord: boolean;
 }
 
-function tierOf(hit: SpellingHit, query: string): Tier {
-  if (hit.unlikely) return Tier.UnlikelyConjugation;
-  if (hit.katakana !== hasKatakana(query)) return Tier.OtherKana;
-  return !hit.endings && hit.cost <= COMMON_COST ? Tier.CommonAsWritten : Tier.RareOrConjugated;
+function rankSpelled(hits: SpellingHit[], query: string): RankedHit[] {
+  const katakana = katakanaUse(query);
+  // A stem stops short of the hiragana in サボった.
+  const hasSameKana = (hit: SpellingHit): boolean =>
+    hit.endings ? hit.katakana > 0 === katakana > 0 : hit.katakana === katakana;
+  // 長さ is a word before it is a form of 長い.
+  const isCommonSpelling = hits.some(
+    hit => !hit.endings && !hit.isSpelledOut && hit.cost <= COMMON_COST && hasSameKana(hit),
+  );
+
+  function tierOf(hit: SpellingHit): Tier {
+    if (hit.unlikely) return Tier.UnlikelyConjugation;
+    if (!hasSameKana(hit)) return Tier.OtherKana;
+    return hit.cost > COMMON_COST || (hit.endings && isCommonSpelling) ? Tier.Rare : Tier.Common;
+  }
+  return hits.map(hit => ({ ...hit, tier: tierOf(hit) }));
 }
 
 /** The words that a query in kana or kanji spells, then those that it is the start of. */
@@ -37,7 +47,7 @@ export async function findJapanese(db: Database, query: string): Promise<Japanes
   ]);
   return {
     hits: bestFirst([
-      ...spelled.map(hit => ({ ...hit, tier: tierOf(hit, query) })),
+      ...rankSpelled(spelled, query),
       ...completions.map(hit => ({ ...hit, tier: Tier.Completion })),
     ]),
     isOneWord:

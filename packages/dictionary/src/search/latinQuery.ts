@@ -11,16 +11,16 @@ enum Tier {
   EverydayRomaji,
   CommonMeaning,
   CommonRomaji,
+  GuessedRomaji,
   OtherMeaning,
-  RareOrGuessedRomaji,
+  RareRomaji,
   PartOfRareMeaning,
   Completion,
 }
 
-const ROMAJI_TIERS = [Tier.EverydayRomaji, Tier.CommonRomaji, Tier.RareOrGuessedRomaji];
+const ROMAJI_TIERS = [Tier.EverydayRomaji, Tier.CommonRomaji, Tier.GuessedRomaji, Tier.RareRomaji];
 
 const GUESS_COST = 8;
-const UNLIKELY_COST = 30;
 const PART_OF_GLOSS_COST = 45;
 /** Room for a common word's later senses and glosses. */
 const COMMON_MEANING_COST = COMMON_COST + 15;
@@ -33,10 +33,9 @@ export interface LatinHits {
 }
 
 function rankRomaji(hit: SpellingHit): RankedHit {
-  const cost = hit.cost + GUESS_COST * hit.guesses + (hit.unlikely ? UNLIKELY_COST : 0);
-  if (hit.guesses > 0 || hit.unlikely || cost > COMMON_COST) {
-    return { ...hit, cost, tier: Tier.RareOrGuessedRomaji };
-  }
+  const cost = hit.cost + GUESS_COST * hit.guesses;
+  if (hit.unlikely || hit.cost > COMMON_COST) return { ...hit, cost, tier: Tier.RareRomaji };
+  if (hit.guesses > 0) return { ...hit, cost, tier: Tier.GuessedRomaji };
   return { ...hit, tier: cost <= EVERYDAY_COST ? Tier.EverydayRomaji : Tier.CommonRomaji };
 }
 

@@ -1,8 +1,7 @@
-import { hasKatakana } from '@fudemichi/japanese';
 import type { Database } from '../database';
 import type { Word } from '../entries';
 import { wordsByNumber } from '../words';
-import { formKey } from './forms';
+import { formKey, katakanaUse } from './forms';
 
 /** A word as another study tool names it. */
 export interface WantedWord {
@@ -46,7 +45,7 @@ export async function matchWords(
     const tries = USAGE_ENDING.test(keys[0])
       ? [keys, keys.map(key => key.replace(USAGE_ENDING, ''))]
       : [keys];
-    const katakana = hasKatakana(spelling.normalize('NFKC'));
+    const katakana = katakanaUse(spelling.normalize('NFKC'));
     return tries.map(([key, sound], turn) => [position, key, turn, katakana, sound, jmdictId]);
   });
   const rows = await db.select<{ position: number; word: number }>(BEST_ENTRIES, [

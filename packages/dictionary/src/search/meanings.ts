@@ -1,6 +1,6 @@
 /** Finds words by their English glosses. */
 import type { Database } from '../database';
-import { baseGlossTerms, wholeGlossTerms } from './english';
+import { baseGlossTerms, uncomparedGlossTerms, wholeGlossTerms } from './english';
 import { MAX_HITS, type Hit } from './hits';
 
 export interface MeaningHit extends Hit {
@@ -14,6 +14,8 @@ const MAX_WORDS = 2 ** 19;
 
 /** "Meeting" is 会議 before it is a form of 会う. */
 const INFLECTED_COST = 25;
+/** Most words in -er compare nothing: a "banker" is not more of a bank. */
+const COMPARED_COST = 75;
 
 /** A shorter start matches too many terms to answer quickly, and says little. */
 const MIN_START_LETTERS = 3;
@@ -41,6 +43,7 @@ export async function findMeanings(db: Database, words: string[]): Promise<Meani
     [
       { match: 'whole', cost: 0, terms: wholeGlossTerms(words).join(' OR ') },
       { match: 'whole', cost: INFLECTED_COST, terms: baseGlossTerms(words).join(' OR ') },
+      { match: 'whole', cost: COMPARED_COST, terms: uncomparedGlossTerms(words).join(' OR ') },
       { match: 'part', cost: 0, terms: words.join(' ') },
       { match: 'start', cost: 0, terms: canComplete ? `${words.join(' ')}*` : '' },
     ] as const

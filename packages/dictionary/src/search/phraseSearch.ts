@@ -19,30 +19,28 @@ export function phraseTerms(text: string): string[] {
   return [...new Set([...pairs, ...englishWords(text.normalize('NFKC'))])];
 }
 
+const EXAMPLES_AND_MATCHES = `
+  SELECT
+    (SELECT phrases FROM word_examples WHERE word = ?) AS examples,
+    (SELECT json_group_array(rowid ORDER BY rowid) FROM (
+      SELECT rowid FROM phrase_terms WHERE phrase_terms MATCH ? ORDER BY rowid LIMIT ${MAX_PHRASES}
+    )) AS matches`;
+
+/** In FTS5's syntax. */
+const NO_MATCH = '""';
+
 /** The examples of a word, then the phrases that have the text in them or in their translation. */
 export async function findPhrases(
   db: Database,
   word: number | null,
   text: string,
 ): Promise<Phrase[]> {
-  const terms = phraseTerms(text).slice(0, MAX_TERMS);
-  const [examples, matches] = await Promise.all([
-    word
-      ? db.select<{ number: number }>(
-          'SELECT value AS number FROM word_examples, json_each(phrases) WHERE word = ? LIMIT ?',
-          [word, MAX_PHRASES],
-        )
-      : [],
-    terms.length > 0
-      ? db.select<{ number: number }>(
-          'SELECT rowid AS number FROM phrase_terms WHERE phrase_terms MATCH ? ORDER BY rowid LIMIT ?',
-          [terms.join(' '), MAX_PHRASES],
-        )
-      : [],
-  ]);
-  const numbers = [...new Set([...examples, ...matches].map(row => row.number))].slice(
-    0,
-    MAX_PHRASES,
+  const terms = phraseTerms(text).slice(0, MAX_TERMS).join(' ') || NO_MATCH;
+  const [{ examples, matches }] = await db.select<{ examples: string | null; matches: string }>(
+    EXAMPLES_AND_MATCHES,
+    [word, terms],
   );
+  const found: number[] = [...JSON.parse(examples ?? '[]'), ...JSON.parse(matches)];
+  const numbers = [...new Set(found)].slice(0, MAX_PHRASES);
   return inOrder(numbers, await phrasesByNumber(db, numbers));
 }

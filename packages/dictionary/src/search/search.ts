@@ -1,4 +1,4 @@
-import { hasJapanese, isKana, kanjiIn, toKatakana } from '@fudemichi/japanese';
+import { hasJapanese, isKana, kanjiIn, readRomajiSentence, toKatakana } from '@fudemichi/japanese';
 import { findCharacters } from '../characters';
 import type { Database } from '../database';
 import { findKanjiByKeys } from './characterSearch';
@@ -17,6 +17,12 @@ const MAX_UNSPLIT_LENGTH = 12;
 /** No word or gloss is longer, in kana or in letters. */
 const MAX_WORD_LENGTH = 100;
 
+/** A pasted page has hundreds of kanji, and each comes with its strokes. */
+const MAX_CHARACTERS = 48;
+
+/** A Japanese keyboard shows ともd on the way to ともだち. */
+const HALF_TYPED_KANA = /([ぁ-ゖ])[b-df-hj-np-tv-z]{1,2}$/;
+
 const NOTHING: SearchResults = {
   tooLong: false,
   spelledKana: null,
@@ -29,7 +35,7 @@ const NOTHING: SearchResults = {
 /** Answers kana, kanji, romaji, English or a whole sentence, in at most ten statements. */
 export async function search(db: Database, input: string): Promise<SearchResults> {
   if ([...input.trim()].length > MAX_QUERY_LENGTH) return { ...NOTHING, tooLong: true };
-  const query = withoutOuterMarks(input.normalize('NFKC'));
+  const query = withoutOuterMarks(input.normalize('NFKC')).replace(HALF_TYPED_KANA, '$1');
   if (!query) return NOTHING;
   return hasJapanese(query) ? searchJapanese(db, query, input) : searchLatin(db, query);
 }
@@ -47,7 +53,7 @@ async function searchJapanese(db: Database, query: string, input: string): Promi
 
   const kanji = isKana(query) ? await findKanjiByKeys(db, [formKey(start)]) : kanjiIn(query);
   const [characters, words, phrases] = await Promise.all([
-    findCharacters(db, (query.length === 1 ? query : '') + kanji.join('')),
+    findCharacters(db, (query.length === 1 ? query : '') + kanji.slice(0, MAX_CHARACTERS).join('')),
     resultsOf(db, hits),
     findPhrases(db, isOneWord ? hits[0].word : null, start),
   ]);
@@ -66,6 +72,8 @@ async function searchJapanese(db: Database, query: string, input: string): Promi
 async function searchLatin(db: Database, query: string): Promise<SearchResults> {
   const start = query.slice(0, MAX_WORD_LENGTH);
   const { hits, spelledKana, isRomaji } = await findLatin(db, start);
+  const sentence = hits.length === 0 && (await searchRomajiSentence(db, query));
+  if (sentence) return sentence;
 
   const english = englishWords(start);
   const meanings = [...wholeGlossTerms(english), ...baseGlossTerms(english)];
@@ -82,4 +90,11 @@ async function searchLatin(db: Database, query: string): Promise<SearchResults> 
     isRomaji ? findPhrases(db, hits[0].word, '') : findPhrases(db, null, start),
   ]);
   return { ...NOTHING, spelledKana, characters, words, phrases };
+}
+
+async function searchRomajiSentence(db: Database, query: string): Promise<SearchResults | null> {
+  const spelledKana = readRomajiSentence(query);
+  if (!spelledKana) return null;
+  const { chips, words } = await readSentence(db, spelledKana);
+  return { ...NOTHING, spelledKana, chips, words: firstOfEach(words, ({ word }) => word.id) };
 }

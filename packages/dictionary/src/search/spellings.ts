@@ -1,12 +1,15 @@
 /** Finds words by how they are written or read. */
-import { readEndings, type Inflection, type MoraChoices } from '@fudemichi/japanese';
+import { readEndings, type MoraChoices } from '@fudemichi/japanese';
 import type { Database } from '../database';
+import { costOfEndings, mayBeChance } from './endingCosts';
 import { endOfPrefix, rootNumbered } from './forms';
 import { MAX_HITS, type Hit } from './hits';
 
 export interface SpellingHit extends Hit {
   cost: number;
-  katakana: boolean;
+  katakana: number;
+  /** The query is the reading of a word that people write with kanji. */
+  isSpelledOut: boolean;
   /** How many kana had to be supplied, such as the two う of "tokyo". */
   guesses: number;
   /** Many words look like a bare stem or a command by chance: "name" is なめ, from 舐める. */
@@ -16,13 +19,15 @@ export interface SpellingHit extends Hit {
 interface FormRow extends Hit {
   cost: number;
   katakana: number;
+  spelled_out: number;
   root: number;
   guesses: number;
   /** How many of the query's morae the key covers. */
   length: number;
 }
 
-const ENDING_COST = 4;
+/** However common いる is, いたい is first the everyday word 痛い. */
+const LOWEST_STEM_COST = 64;
 
 /** Spells the query mora by mora, and gives up on a choice as soon as no word starts that way. */
 const WALK = `
@@ -40,24 +45,20 @@ const WALK = `
         WHERE key >= spelled || kana AND key < ${endOfPrefix('spelled || kana')}
       )
     )
-  SELECT length, guesses, word, variant, sense, root, katakana, cost
+  SELECT length, guesses, word, variant, sense, root, katakana, spelled_out, cost
   FROM walk CROSS JOIN word_forms ON key = spelled
   WHERE root > 0 OR length = ?2`;
 
-function isUnlikely({ names, rare }: Inflection): boolean {
-  return rare || names.includes('stem') || names.includes('command');
-}
-
 function toHits(row: FormRow, rest: string): SpellingHit[] {
-  const hit = { ...row, katakana: row.katakana === 1, unlikely: false };
+  const hit = { ...row, isSpelledOut: row.spelled_out === 1, unlikely: false };
   if (row.root === 0) return [hit];
   return readEndings(rest, 0, rootNumbered(row.root))
     .filter(({ end }) => end === rest.length)
     .map(inflection => ({
       ...hit,
       endings: inflection.names,
-      cost: row.cost + ENDING_COST * (inflection.names.length + 1),
-      unlikely: isUnlikely(inflection),
+      cost: Math.max(row.cost, LOWEST_STEM_COST) + costOfEndings(inflection),
+      unlikely: mayBeChance(inflection),
     }));
 }
 

@@ -54,6 +54,16 @@ export const ENDINGS: EndingTable = {
     ['ないで', 'te', 'negative'],
     ['なさそう', 'end', 'seems not to'],
     ['なきゃ', 'end', 'must'],
+    ['なきゃ', 'must', 'must'],
+    ['なければ', 'must', 'must'],
+    ['なくては', 'must', 'must'],
+    ['ないと', 'must', 'must'],
+  ],
+  must: [
+    ['ならな', 'i-adjective'],
+    ['いけな', 'i-adjective'],
+    ['なりません', 'masen', 'polite'],
+    ['いけません', 'masen', 'polite'],
   ],
   'zu-stem': [
     ['ず', 'end', 'without doing'],

@@ -1,7 +1,10 @@
 import type { Ending, EndingTable } from './stages';
+import { godan } from './verbStems';
 
 /** 書けば is 書きゃ in quick speech. */
 const casualIf = (kana: string): Ending => [`${kana}ゃ`, 'end', 'casual if'];
+
+const rough = (kana: string): Ending => [kana, 'end', 'rough'];
 
 function suru([sa, shi, su, se]: string): Ending[] {
   return [
@@ -26,12 +29,18 @@ function kuru(ku: string, ko: string): Ending[] {
 }
 
 /**
- * Slang, literary forms and Kansai speech. Many look like the start of the next word
- * (見|れ, 書く|な), so a sentence is split with them only when nothing else fits.
+ * Slang, literary forms, pre-war spelling and Kansai speech. Many look like the start of the next
+ * word (見|れ, 書く|な), so a sentence is split with them only when nothing else fits.
  */
 export const RARE_ENDINGS: EndingTable = {
   ichidan: [...kuru('', ''), ['よ', 'end', 'command']],
-  'godan-u': [['や', 'end', 'casual if'], casualIf('い'), ['う', 'ta-stem', 'Kansai']],
+  'godan-u': [
+    ['や', 'end', 'casual if'],
+    casualIf('い'),
+    ['う', 'ta-stem', 'Kansai'],
+    ['', 'godan-fu', 'old spelling'],
+  ],
+  'godan-fu': godan('はひふへほ', ['つ', 'ta-stem']),
   'godan-ku': [casualIf('き')],
   'godan-gu': [casualIf('ぎ')],
   'godan-su': [casualIf('し')],
@@ -46,7 +55,7 @@ export const RARE_ENDINGS: EndingTable = {
     ['んなさい', 'end', 'gentle command'],
   ],
   iku: [casualIf('き')],
-  suru: suru('さしすせ'),
+  suru: [...suru('さしすせ'), ['いた', 'godan-su', 'humble'], ['致', 'godan-su', 'humble']],
   'suru-in-kanji': suru('為為為為'),
   aisuru: suru('さしすせ'),
   zuru: [casualIf('ずり'), ['ぜ', 'ichidan']],
@@ -61,6 +70,11 @@ export const RARE_ENDINGS: EndingTable = {
     ['な', 'end', 'casual command'],
     ['たまえ', 'end', 'gentle command'],
     ['やが', 'godan-ru', 'rude'],
+    ['やし', 'ichidan', 'emphatic'],
+    ['得', 'ichidan', 'possible'],
+    ['え', 'ichidan', 'possible'],
+    ['うる', 'end', 'possible'],
+    ['さう', 'end', 'seems'],
     ['は', 'godan-ru', 'Kansai respectful'],
     ['ひん', 'end', 'Kansai negative'],
   ],
@@ -75,12 +89,15 @@ export const RARE_ENDINGS: EndingTable = {
     ['ねえ', 'end', 'rough negative'],
     ['ねぇ', 'end', 'rough negative'],
     ['ねー', 'end', 'rough negative'],
+    ['ないど', 'godan-ku', 'leave undone'],
+    ['やう', 'end', 'old volitional'],
   ],
   'zu-stem': [
     ['んかった', 'end', 'casual past negative'],
     ['んで', 'end', 'without doing'],
     ['にゃ', 'end', 'unless'],
     ['む', 'end', 'literary volitional'],
+    ['う', 'end', 'old volitional'],
     ['んばかり', 'end', 'as if about to'],
     ['んと', 'suru', 'about to'],
     ['しめ', 'ichidan', 'literary causative'],
@@ -113,5 +130,14 @@ export const RARE_ENDINGS: EndingTable = {
     ['からず', 'end', 'literary negative'],
     ['からぬ', 'end', 'literary negative'],
     ['っ', 'end', 'exclamation'],
+    ['う', 'kansai-adverb', 'Kansai'],
+    ['ゅう', 'kansai-adverb', 'Kansai'],
+    rough('ぇ'),
   ],
+  'kansai-adverb': [
+    ['', 'end', 'adverb'],
+    ['て', 'end', 'te-form'],
+    ['な', 'i-adjective', 'negative'],
+  ],
+  'rough-adjective': [...'えぇいぃー'].map(rough),
 };

@@ -35,14 +35,17 @@ function stepsFrom(stage: Stage): Step[] {
   return [...stepsIn(ENDINGS, false), ...stepsIn(RARE_ENDINGS, true)];
 }
 
-const indexedSteps = new Map<Stage, Record<string, Step[] | undefined>>();
+const indexedSteps = new Map<Stage, Map<string, Step[]>>();
 
-/** A sentence tries thousands of stems, so each looks only at the endings with the right first kana. */
-function stepsByFirstKana(stage: Stage): Record<string, Step[] | undefined> {
+/** A sentence tries thousands of stems, so each looks only at the endings that fit the next kana. */
+function stepsByFirstKana(stage: Stage): Map<string, Step[]> {
   let index = indexedSteps.get(stage);
   if (!index) {
-    index = {};
-    for (const step of stepsFrom(stage)) (index[step.text.charAt(0)] ??= []).push(step);
+    const steps = stepsFrom(stage);
+    const firstKana = new Set(steps.map(({ text }) => text.charAt(0)));
+    index = new Map(
+      [...firstKana].map(kana => [kana, steps.filter(({ text }) => !text || text[0] === kana)]),
+    );
     indexedSteps.set(stage, index);
   }
   return index;
@@ -52,33 +55,29 @@ function isPlainer(a: Inflection, b: Inflection): boolean {
   return a.rare === b.rare ? a.names.length < b.names.length : b.rare;
 }
 
+function keepPlainest(found: Inflection[], inflection: Inflection): void {
+  const rival = found.findIndex(({ end }) => end === inflection.end);
+  if (rival < 0) found.push(inflection);
+  else if (isPlainer(inflection, found[rival])) found[rival] = inflection;
+}
+
+function follow(text: string, stage: Stage, soFar: Inflection, found: Inflection[]): void {
+  const steps = stepsByFirstKana(stage);
+  for (const step of steps.get(text[soFar.end]) ?? steps.get('') ?? []) {
+    if (!text.startsWith(step.text, soFar.end)) continue;
+    const longer = {
+      end: soFar.end + step.text.length,
+      names: soFar.names.concat(step.names),
+      rare: soFar.rare || step.rare,
+    };
+    if (step.next === 'end') keepPlainest(found, longer);
+    else if (longer.names.length < MAX_NAMES) follow(text, step.next, longer, found);
+  }
+}
+
 /** Where a word with this root can end when its stem ends at `start`, each with its plainest reading. */
 export function readEndings(text: string, start: number, root: Root): Inflection[] {
   const found: Inflection[] = [];
-
-  function keep(inflection: Inflection): void {
-    const rival = found.findIndex(({ end }) => end === inflection.end);
-    if (rival < 0) found.push(inflection);
-    else if (isPlainer(inflection, found[rival])) found[rival] = inflection;
-  }
-
-  function take(step: Step, { end, names, rare }: Inflection): void {
-    if (!text.startsWith(step.text, end)) return;
-    const longer = {
-      end: end + step.text.length,
-      names: names.concat(step.names),
-      rare: rare || step.rare,
-    };
-    if (step.next === 'end') keep(longer);
-    else if (longer.names.length < MAX_NAMES) follow(step.next, longer);
-  }
-
-  function follow(stage: Stage, soFar: Inflection): void {
-    const steps = stepsByFirstKana(stage);
-    steps['']?.forEach(step => take(step, soFar));
-    steps[text[soFar.end]]?.forEach(step => take(step, soFar));
-  }
-
-  follow(root, { end: start, names: [], rare: false });
+  follow(text, root, { end: start, names: [], rare: false }, found);
   return found;
 }

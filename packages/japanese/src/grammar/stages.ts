@@ -29,6 +29,7 @@ export const ROOTS = [
   'ii',
   'na-adjective',
   'copula',
+  'rough-adjective',
 ] as const;
 
 export type Root = (typeof ROOTS)[number];
@@ -42,10 +43,13 @@ export type Stage =
   | 'ta-stem' // 書い
   | 'da-stem' // 読ん
   | 'te' // 書いて
+  | 'must' // 書かなければ
   | 'masu' // 書きま
   | 'masen' // 書きません
   | 'volitional' // 書こ
   | 'slurred-ru' // 食べん
+  | 'godan-fu' // 思 of 思ふ
+  | 'kansai-adverb' // 高う
   | 'adjective-end' // 高い, 高かった
   | 'desu' // 静かで
   | 'polite-negative' // 静かではありません

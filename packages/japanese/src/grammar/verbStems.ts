@@ -1,7 +1,7 @@
 import type { Ending, EndingTable } from './stages';
 
 /** The last kana of a godan verb moves through its row of the chart: 書か, 書き, 書く, 書け, 書こ. */
-function godan([a, i, u, e, o]: string, pastStem: Ending): Ending[] {
+export function godan([a, i, u, e, o]: string, pastStem: Ending): Ending[] {
   return [
     [u, 'dictionary'],
     [i, 'masu-stem'],
@@ -89,6 +89,7 @@ export const VERB_STEMS: EndingTable = {
     ['し', 'masu-stem'],
     ['さ', 'nai-stem'],
     ['さ', 'zu-stem'],
+    ['せば', 'end', 'if'],
     ['せ', 'end', 'command'],
     ['そ', 'volitional'],
     ['せ', 'ichidan', 'potential'],

@@ -45,10 +45,26 @@ export function wordClassOf(partsOfSpeech: string[]): WordClass | null {
   return partsOfSpeech.find(isWordClass) ?? null;
 }
 
+/** JMdict files ござる with the regular verbs, but it makes ございます as なさる makes なさいます. */
+const GOZARU = /(ござ|[ご御]座)る$/;
+
 /** Null for a spelling that lacks its class's ending, as the slang すげえ lacks い. */
 export function stemOf(word: string, wordClass: WordClass): Stem | null {
-  const roots: Record<string, Root> = ROOTS_BY_CLASS[wordClass];
+  const roots: Record<string, Root> = ROOTS_BY_CLASS[GOZARU.test(word) ? 'v5aru' : wordClass];
   const ending = Object.keys(roots).find(candidate => word.endsWith(candidate));
   if (ending === undefined) return null;
   return { text: word.slice(0, word.length - ending.length), root: roots[ending] };
+}
+
+/** Each row of the chart, as a, i, u, e, o. */
+const CHART_ROWS =
+  'かきくけこがぎぐげごさしすせそざじずぜぞたちつてとだぢづでどなにぬねのばびぶべぼまみむめもやいゆえよらりるれろわいうえお';
+
+/** Rough speech runs an adjective's last two vowels together: すごい is すげえ, and さむい is さみい. */
+export function roughStemOf({ text, root }: Stem): Stem | null {
+  const place = CHART_ROWS.indexOf(text.slice(-1));
+  if (root !== 'i-adjective' || !text || place < 0) return null;
+  const [, i, u, e] = CHART_ROWS.slice(place - (place % 5));
+  const last = [i, u].includes(CHART_ROWS[place]) ? i : e;
+  return { text: text.slice(0, -1) + last, root: 'rough-adjective' };
 }

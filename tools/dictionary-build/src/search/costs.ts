@@ -1,5 +1,5 @@
 /** How unlikely it is that a learner means a word, on the scale of `COMMON_COST`. */
-import { COMMON_COST, isNameTag } from '@fudemichi/dictionary';
+import { COMMON_COST, EVERYDAY_COST, isNameTag } from '@fudemichi/dictionary';
 import { isKatakana } from '@fudemichi/japanese';
 import type { Form, Sense } from '../sources/jmdict';
 import type { RankedWord } from '../words/ranking';
@@ -26,16 +26,21 @@ export function formCost(word: RankedWord, form: Form): number {
   return form.priorities.length > 0 ? cost + 8 : Math.max(cost, COMMON_COST - 10) + 8;
 }
 
-/** A word is found first by what it mainly means: its first senses, and their first glosses. */
-export function glossCost(word: RankedWord, sense: Sense, glossIndex: number): number {
-  const senseIndex = word.senses.indexOf(sense);
-  const isMarked = sense.tags.some(tag => MARKED_SENSE_TAGS.includes(tag) || isNameTag(tag));
+/** A word is found first by what it mainly means. */
+export function senseCost(word: RankedWord, senseIndex: number): number {
+  const { tags } = word.senses[senseIndex];
+  const isMarked = tags.some(tag => MARKED_SENSE_TAGS.includes(tag) || isNameTag(tag));
   return (
-    wordCost(word) +
-    (senseIndex > 0 ? 16 + 4 * Math.min(senseIndex, 6) : 0) +
-    (glossIndex > 0 ? 6 + 3 * Math.min(glossIndex, 4) : 0) +
+    // However common 知る is, that says nothing for its lesser gloss "to sense".
+    Math.max(wordCost(word), EVERYDAY_COST) +
+    (senseIndex > 0 ? 14 + 3 * Math.min(senseIndex, 6) : 0) +
     (isMarked ? 12 : 0) +
     // Almost any English word can be borrowed, and whoever types "school" wants 学校, not スクール.
-    (isKatakana(word.text) ? 6 : 0)
+    (isKatakana(word.text) && word.spellings.length === 0 ? 4 : 0)
   );
+}
+
+/** What a gloss adds to its sense's cost for not being the first. */
+export function glossCost(glossIndex: number): number {
+  return glossIndex > 0 ? 6 + 3 * Math.min(glossIndex, 4) : 0;
 }

@@ -1,6 +1,14 @@
 /** The ways that a written form can stand in a sentence, and what each costs there. */
 import { COMMON_COST, type Role } from '@fudemichi/dictionary';
-import { hasKanji, isKana, isKatakana, isWordClass, stemOf, type Root } from '@fudemichi/japanese';
+import {
+  hasKanji,
+  isKana,
+  isKatakana,
+  isWordClass,
+  roughStemOf,
+  stemOf,
+  type Root,
+} from '@fudemichi/japanese';
 import type { Sense } from '../sources/jmdict';
 import { grammarRoleOf, roleOf } from './roles';
 import type { WordForm } from './wordForms';
@@ -8,60 +16,78 @@ import type { WordForm } from './wordForms';
 export interface FormUse {
   /** The whole form, or its stem when there is a root. */
   text: string;
-  root?: Root;
+  root: Root | null;
   role: Role;
   sense: Sense;
+  cost: number;
   /** Null for a use that search finds, but that is never picked out of a sentence. */
   sentenceCost: number | null;
 }
 
 const GRAMMAR_WORD_COST = 35;
+/** JMdict's word lists leave out most particles. */
+const GRAMMAR_WORD_SEARCH_COST = 60;
 const LATER_SENSE_COST = 8;
+/** What follows 勉強 or 静か is nearly a word, so 風で is かぜ and で, and not a form of ふう. */
+const NOUN_ENDING_COST = 18;
+/** 今日は for こんにちは. */
+const UNUSUAL_KANJI_COST = 12;
 /** がい for 害. The shorter the reading, the more often it turns up by chance. */
-const IN_KANA_COSTS = [0, 60, 35, 22];
-const RARE_IN_KANA_COST = 25;
+const SPELLED_OUT_COSTS = [0, 60, 35, 22];
+const RARE_IN_HIRAGANA_COST = 25;
 /** An expression such as ことになる loses to its words, which are what a learner looks up. */
 const EXPRESSION_COST_PER_CHARACTER = 25;
 
 function sentenceCostOf(form: WordForm, sense: Sense, role: Role): number {
-  const { written, text, senses } = form;
+  const { written, senses, word } = form;
   let cost = form.cost + (sense === senses[0] ? 0 : LATER_SENSE_COST);
-  if (isKana(written) && !isKatakana(written)) {
-    const isUsual = !hasKanji(text) || senses.some(({ tags }) => tags.includes('uk'));
-    if (!isUsual) cost += IN_KANA_COSTS[Math.min(written.length, IN_KANA_COSTS.length - 1)];
-    if (form.cost > COMMON_COST) cost += RARE_IN_KANA_COST;
+  if (word.text === word.reading && hasKanji(written)) cost += UNUSUAL_KANJI_COST;
+  if (form.isSpelledOut) {
+    cost += SPELLED_OUT_COSTS[Math.min(written.length, SPELLED_OUT_COSTS.length - 1)];
   }
-  if (sense.partsOfSpeech.includes('exp') && role !== 'opener') {
+  if (form.cost > COMMON_COST && isKana(written) && !isKatakana(written)) {
+    cost += RARE_IN_HIRAGANA_COST;
+  }
+  const isLearntWhole =
+    role === 'opener' || role === 'exclamation' || word.plainEnglish !== undefined;
+  if (sense.partsOfSpeech.includes('exp') && !isLearntWhole) {
     cost += EXPRESSION_COST_PER_CHARACTER * written.length;
   }
   return cost;
 }
 
-function usesOfSense(form: WordForm, sense: Sense): FormUse[] {
+function usesAs(code: string, form: WordForm, sense: Sense): FormUse[] {
   const { written, word } = form;
-  const grammarRole =
-    word.text === written || word.text === word.reading ? grammarRoleOf(written, sense) : undefined;
+  const isAsUsual = word.text === written || word.text === word.reading;
+  const grammarRole = isAsUsual ? grammarRoleOf(written, sense) : undefined;
+  const role = grammarRole ?? roleOf(code, sense);
+  if (!role) return [];
 
-  return sense.partsOfSpeech.flatMap((code): FormUse[] => {
-    const role =
-      grammarRole ?? roleOf(code) ?? (sense.partsOfSpeech.join() === 'exp' ? 'adverb' : undefined);
-    if (!role) return [];
-    const sentenceCost = grammarRole ? GRAMMAR_WORD_COST : sentenceCostOf(form, sense, role);
-    const whole = { text: written, role, sense, sentenceCost };
-    const stem = isWordClass(code) && stemOf(written, code);
-    if (!stem) return [whole];
-    // A verb's stem also gives its dictionary form. A noun such as 勉強 stands without する too.
-    return stem.text === written ? [whole, { ...whole, ...stem }] : [{ ...whole, ...stem }];
-  });
+  const cost = grammarRole ? Math.min(form.cost, GRAMMAR_WORD_SEARCH_COST) : form.cost;
+  const sentenceCost = grammarRole ? GRAMMAR_WORD_COST : sentenceCostOf(form, sense, role);
+  const whole = { text: written, root: null, role, sense, cost, sentenceCost };
+  const stem = isWordClass(code) && stemOf(written, code);
+  // An empty stem is tried at every place in a sentence, which only する and its like are worth.
+  if (!stem || (!stem.text && cost > COMMON_COST)) return [whole];
+  if (stem.text === written) {
+    return [whole, { ...whole, root: stem.root, sentenceCost: sentenceCost + NOUN_ENDING_COST }];
+  }
+  // A verb's stem also gives its dictionary form.
+  const roughStem = word.common && roughStemOf(stem);
+  return (roughStem ? [stem, roughStem] : [stem]).map(each => ({ ...whole, ...each }));
 }
 
-/** The first use is always the whole form in its first sense. */
+/** One for each role and root, in its first sense. The first use is always the whole form. */
 export function usesOf(form: WordForm): FormUse[] {
-  const uses = form.senses.flatMap(sense => usesOfSense(form, sense));
-  const [sense] = form.senses;
-  const whole = uses.find(use => !use.root && use.sense === sense);
-  const first: FormUse = whole ?? { text: form.written, role: 'noun', sense, sentenceCost: null };
-  const isFirstOfItsKind = (use: FormUse): boolean =>
-    uses.find(({ root, role }) => root === use.root && role === use.role) === use;
-  return [first, ...uses.filter(use => use !== first && isFirstOfItsKind(use))];
+  const { written: text, senses, cost } = form;
+  const uses: FormUse[] = [];
+  for (const sense of senses) {
+    for (const code of sense.partsOfSpeech) {
+      for (const use of usesAs(code, form, sense)) {
+        if (!uses.some(({ root, role }) => root === use.root && role === use.role)) uses.push(use);
+      }
+    }
+  }
+  if (uses[0]?.root === null && uses[0].sense === senses[0]) return uses;
+  return [{ text, root: null, role: 'noun', sense: senses[0], cost, sentenceCost: null }, ...uses];
 }

@@ -1,93 +1,104 @@
-import { formKey, packFurigana, ROLES, rootNumber } from '@fudemichi/dictionary';
-import { hasKatakana, type AlignFurigana } from '@fudemichi/japanese';
+import { formKey, katakanaUse, packFurigana, ROLES, rootNumber } from '@fudemichi/dictionary';
+import type { AlignFurigana } from '@fudemichi/japanese';
 import type { Connection } from '@fudemichi/sqlite';
 import { insertRows } from '@fudemichi/sqlite/node';
-import { cheapestFirst, indexBy } from '../lists';
 import type { RankedWord } from '../words/ranking';
 import { furiganaOf } from '../words/writeWords';
 import { usesOf, type FormUse } from './formUses';
 import { formsOf, type WordForm } from './wordForms';
 
-interface Listing {
-  form: WordForm;
-  use: FormUse;
-  /** Search needs it, whether or not a sentence does. */
-  isSearched: boolean;
+interface FormRow {
+  key: string;
+  place: number;
+  word: number;
+  variant: number;
+  sense: number;
+  root: number;
+  role: number;
+  katakana: number;
+  spelled_out: boolean;
+  cost: number;
+  sentence_cost: number | null;
+}
+
+function toRow(form: WordForm, use: FormUse, variant: number): FormRow {
+  return {
+    key: formKey(use.text),
+    place: 0,
+    word: form.word.number,
+    variant,
+    sense: form.word.senses.indexOf(use.sense),
+    root: use.root ? rootNumber(use.root) : 0,
+    role: ROLES.indexOf(use.role),
+    katakana: katakanaUse(use.text),
+    spelled_out: form.isSpelledOut,
+    cost: use.cost,
+    sentence_cost: use.sentenceCost,
+  };
 }
 
 /** Of the words that would fill the same place in a sentence, only the cheapest can be chosen. */
-function firstChoices(listings: Listing[]): Listing[] {
-  const ranked = cheapestFirst(
-    listings.filter(({ use }) => use.sentenceCost !== null),
-    ({ form, use }) => (use.sentenceCost ?? 0) + form.cost / 1000,
+function alwaysLosesTo(row: FormRow, rival: FormRow): boolean {
+  return (
+    rival.root === row.root &&
+    rival.role === row.role &&
+    rival.katakana === row.katakana &&
+    (rival.sentence_cost ?? Infinity) <= (row.sentence_cost ?? Infinity)
   );
-  const rivals = indexBy(ranked, ({ use }) => [`${use.root} ${use.role} ${hasKatakana(use.text)}`]);
-  return [...rivals.values()].map(([cheapest]) => cheapest);
 }
 
-function* formRows(
-  byKey: Map<string, Listing[]>,
-  variants: Map<WordForm, number>,
-): Iterable<object> {
-  for (const [key, listings] of byKey) {
-    const chosen = listings.length > 1 ? firstChoices(listings) : listings;
-    for (const [place, listing] of listings.entries()) {
-      const { form, use, isSearched } = listing;
-      const isChosen = chosen.includes(listing);
-      if (!isSearched && !isChosen) continue;
-      yield {
-        key,
-        place,
-        word: form.word.number,
-        variant: variants.get(form) ?? 0,
-        sense: form.word.senses.indexOf(use.sense),
-        root: use.root ? rootNumber(use.root) : 0,
-        role: ROLES.indexOf(use.role),
-        katakana: hasKatakana(use.text),
-        cost: form.cost,
-        sentence_cost: isChosen ? use.sentenceCost : null,
-      };
-    }
+function fileRow(rowsByKey: Map<string, FormRow[]>, row: FormRow): void {
+  const rivals = rowsByKey.get(row.key);
+  if (!rivals) {
+    rowsByKey.set(row.key, [row]);
+    return;
   }
+  if (rivals.some(rival => alwaysLosesTo(row, rival))) row.sentence_cost = null;
+  row.place = rivals.length;
+  rivals.push(row);
 }
 
+function wordsSharingAKey(rowsByKey: Map<string, FormRow[]>): Set<number> {
+  const shared = [...rowsByKey.values()].filter(rows =>
+    rows.some(row => row.word !== rows[0].word),
+  );
+  return new Set(shared.flat().map(row => row.word));
+}
+
+/** `words` come with the most common first. */
 export function indexForms(
   connection: Connection,
   words: readonly RankedWord[],
   align: AlignFurigana,
 ): void {
-  const forms = words.flatMap(formsOf);
-  const variants = new Map(
-    forms
-      .filter(({ word, text, reading }) => text !== word.text || reading !== word.reading)
-      .map((form, index) => [form, index + 1]),
-  );
-  const listings = forms.flatMap(form =>
-    usesOf(form).map((use, index) => ({ form, use, isSearched: index === 0 || Boolean(use.root) })),
-  );
-  const byKey = indexBy(listings, ({ use }) => [formKey(use.text)]);
+  const rowsByKey = new Map<string, FormRow[]>();
+  const variants: object[] = [];
 
-  insertRows(connection, 'word_forms', formRows(byKey, variants));
+  function variantOf({ word, text, reading }: WordForm): number {
+    if (text === word.text && reading === word.reading) return 0;
+    const furigana = packFurigana(furiganaOf({ text, reading }, align));
+    variants.push({ number: variants.length + 1, text, reading, furigana });
+    return variants.length;
+  }
+
+  for (const word of words) {
+    for (const form of formsOf(word)) {
+      const variant = variantOf(form);
+      for (const use of usesOf(form)) fileRow(rowsByKey, toRow(form, use, variant));
+    }
+  }
+
+  const sharing = wordsSharingAKey(rowsByKey);
+  const sequences = words
+    .filter(({ number, sequence }) => sequence && sharing.has(number))
+    .map(({ number, sequence }) => ({ word: number, sequence }));
+  // SQLite takes rows fastest in the order of their keys.
+  const keys = [...rowsByKey.keys()].sort();
   insertRows(
     connection,
-    'word_variants',
-    [...variants].map(([{ text, reading }, number]) => ({
-      number,
-      text,
-      reading,
-      furigana: packFurigana(furiganaOf({ text, reading }, align)),
-    })),
+    'word_forms',
+    keys.flatMap(key => rowsByKey.get(key) ?? []),
   );
-  insertRows(
-    connection,
-    'word_sequences',
-    wordsSharingAKey(byKey)
-      .filter(word => word.sequence)
-      .map(({ number, sequence }) => ({ word: number, sequence })),
-  );
-}
-
-function wordsSharingAKey(byKey: Map<string, Listing[]>): RankedWord[] {
-  const groups = [...byKey.values()].map(listings => listings.map(({ form }) => form.word));
-  return [...new Set(groups.filter(group => group.some(word => word !== group[0])).flat())];
+  insertRows(connection, 'word_variants', variants);
+  insertRows(connection, 'word_sequences', sequences);
 }

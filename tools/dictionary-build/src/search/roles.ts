@@ -8,7 +8,8 @@ const ROLE_BY_PART_OF_SPEECH: [RegExp, Role][] = [
   [/^adj-ix?$/, 'adjective'],
   [/^adv/, 'adverb'],
   [/^adj-pn$/, 'prenoun'],
-  [/^(conj|int)$/, 'opener'],
+  [/^conj$/, 'opener'],
+  [/^int$/, 'exclamation'],
   [/^num$/, 'number'],
   [/^ctr$/, 'counter'],
   [/^(n-)?pref$/, 'prefix'],
@@ -23,9 +24,9 @@ const GRAMMAR_WORDS: Partial<Record<Role, string>> = {
   anywhere: `の が と から まで より か など だけ しか ばかり くらい ぐらい ほど のみ って とか
     なんて なら という`,
   afterClause: 'けど けれど けれども ので のに し ものの なので なのに',
-  closer: 'よ ね わ ぞ ぜ な なあ かな かしら っけ',
+  closer: 'よ ね わ ぞ ぜ な なあ かな かい かも かしら っけ',
   copula: `だ です である でしょう だろう らしい みたい べき かもしれない かもしれません
-    のだ のです んだ んです なのだ なんだ なんです`,
+    のだ のです のである んだ んです なのだ なんだ なんです`,
 };
 
 const GRAMMAR_PARTS_OF_SPEECH = /^(prt|aux.*|cop|exp|conj|suf|adv)$/;
@@ -36,7 +37,9 @@ const grammarRoles = new Map(
   ),
 );
 
-export function roleOf(partOfSpeech: string): Role | undefined {
+export function roleOf(partOfSpeech: string, sense: Sense): Role | undefined {
+  // An expression that is nothing else may stand anywhere, as an adverb does.
+  if (partOfSpeech === 'exp') return sense.partsOfSpeech.length === 1 ? 'adverb' : undefined;
   return ROLE_BY_PART_OF_SPEECH.find(([codes]) => codes.test(partOfSpeech))?.[1];
 }
 

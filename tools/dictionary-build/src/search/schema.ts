@@ -9,6 +9,7 @@ export const SEARCH_SCHEMA = `
     root INTEGER NOT NULL,
     role INTEGER NOT NULL,
     katakana INTEGER NOT NULL,
+    spelled_out INTEGER NOT NULL, -- The reading of a word that is written with kanji.
     cost INTEGER NOT NULL,
     sentence_cost INTEGER, -- Null when another word would always be chosen in its place.
     PRIMARY KEY (key, place)

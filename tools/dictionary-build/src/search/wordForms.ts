@@ -1,5 +1,6 @@
 /** The ways that a word can be written, each with what a result shows for it. */
 import { isSearchOnly } from '@fudemichi/dictionary';
+import { hasKanji, isKana, isKatakana } from '@fudemichi/japanese';
 import type { Form, Reading, Sense } from '../sources/jmdict';
 import { belongsTo, readingOf } from '../words/headwords';
 import type { RankedWord } from '../words/ranking';
@@ -15,6 +16,8 @@ export interface WordForm {
   /** The senses that the word has when it is spelt and read so. */
   senses: Sense[];
   cost: number;
+  /** It is the reading of a word that people write with kanji. */
+  isSpelledOut: boolean;
 }
 
 function spellingFor(word: RankedWord, reading: Reading): string {
@@ -27,6 +30,7 @@ function spellingFor(word: RankedWord, reading: Reading): string {
 
 /** A sense may be limited by spelling, by reading or by both. */
 function sensesFor(word: RankedWord, text: string, reading: string): Sense[] {
+  if (word.senses.every(({ onlyFor }) => onlyFor.length === 0)) return word.senses;
   const allows = ({ onlyFor }: Sense, forms: Form[], form: string): boolean =>
     onlyFor.includes(form) || !forms.some(each => onlyFor.includes(each.text));
   const senses = word.senses.filter(
@@ -41,7 +45,13 @@ export function formsOf(word: RankedWord): WordForm[] {
   const toForm = (form: Form, ...pair: [string, string]): WordForm => {
     const [text, reading] = isSearchOnly(form.tags) ? [word.text, word.reading] : pair;
     const senses = sensesFor(word, text, reading);
-    return { word, written: form.text, text, reading, senses, cost: formCost(word, form) };
+    const isSpelledOut =
+      isKana(form.text) &&
+      !isKatakana(form.text) &&
+      hasKanji(text) &&
+      !senses.some(({ tags }) => tags.includes('uk'));
+    const cost = formCost(word, form);
+    return { word, written: form.text, text, reading, senses, cost, isSpelledOut };
   };
   return [
     ...word.spellings.map(form => toForm(form, form.text, readingOf(word, form.text))),

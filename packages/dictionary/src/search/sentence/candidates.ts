@@ -1,5 +1,4 @@
 import type { Database } from '../../database';
-import { endOfPrefix } from '../forms';
 
 /** A word that a stretch of text can be, or be the stem of. */
 export type Candidate = [
@@ -15,31 +14,46 @@ export type Candidate = [
 /** Longer entries are titles and proverbs, which a learner wants taken apart. */
 const MAX_WORD_LENGTH = 14;
 
-/**
- * From each place in the text, takes one more character for as long as some key starts that way.
- * The answer is a single JSON value, since handing over thousands of rows costs more than finding them.
- */
-const WALK = `
-  WITH RECURSIVE walk(rest, prefix) AS (
-    SELECT value, substr(value, 1, 1) FROM json_each(?)
-    UNION ALL
-    SELECT rest, substr(rest, 1, length(prefix) + 1) AS longer FROM walk
-    WHERE prefix != rest
-      AND EXISTS (SELECT 1 FROM word_forms WHERE key >= longer AND key < ${endOfPrefix('longer')})
-  )
-  SELECT json_group_array(json_array(prefix, (
-    SELECT json_group_array(json_array(word, variant, sense, root, role, katakana, sentence_cost))
-    FROM word_forms WHERE key = prefix AND sentence_cost IS NOT NULL
-  ))) AS found
-  FROM (SELECT DISTINCT prefix FROM walk)`;
+// Each answer is a single JSON value, since handing over thousands of rows costs more than finding them.
 
-/** Has every stretch of the text that a key starts with, the empty stem of する included. */
+const KEYS_JUST_BEFORE = `
+  SELECT json_group_array(
+    (SELECT max(form.key) FROM word_forms AS form WHERE form.key <= asked.value) ORDER BY asked.key
+  ) AS answers
+  FROM json_each(?) AS asked`;
+
+const CANDIDATES = `
+  SELECT json_group_array((
+    SELECT json_group_array(json_array(word, variant, sense, form.root, role, katakana, sentence_cost))
+    FROM word_forms AS form WHERE form.key = asked.value AND sentence_cost IS NOT NULL
+  ) ORDER BY asked.key) AS answers
+  FROM json_each(?) AS asked`;
+
+async function answerEach<Answer>(db: Database, sql: string, texts: string[]): Promise<Answer[]> {
+  const [{ answers }] = await db.select<{ answers: string }>(sql, [JSON.stringify(texts)]);
+  return JSON.parse(answers);
+}
+
+/** The text from each of its letters onwards, as far as one word could reach. */
+function restsOf(text: string): string[] {
+  return (text.match(/[\p{L}\p{N}・]+/gu) ?? []).flatMap(run =>
+    Array.from({ length: run.length }, (_, at) => run.slice(at, at + MAX_WORD_LENGTH)),
+  );
+}
+
+/** Has every stretch of the text that is a key, and every start of one, down to the empty stem of する. */
 export async function findCandidates(db: Database, key: string): Promise<Map<string, Candidate[]>> {
-  const rests = new Set(['']);
-  for (const run of key.match(/[\p{L}\p{N}・]+/gu) ?? []) {
-    const characters = [...run];
-    characters.forEach((_, at) => rests.add(characters.slice(at, at + MAX_WORD_LENGTH).join('')));
-  }
-  const [{ found }] = await db.select<{ found: string }>(WALK, [JSON.stringify([...rests])]);
-  return new Map(JSON.parse(found));
+  // A key that starts a text also starts the last key sorted before it, so one seek a place is enough.
+  const rests = restsOf(key);
+  const nearest = await answerEach<string>(db, KEYS_JUST_BEFORE, rests);
+  const shared = new Set(['']);
+  rests.forEach((rest, index) => {
+    for (let at = 0; at < rest.length && rest[at] === nearest[index][at]; at++) {
+      shared.add(rest.slice(0, at + 1));
+    }
+  });
+
+  const stretches = [...shared];
+  const candidates = await answerEach<Candidate[]>(db, CANDIDATES, stretches);
+  return new Map(stretches.map((stretch, index) => [stretch, candidates[index]]));
 }

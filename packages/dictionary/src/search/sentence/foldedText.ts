@@ -1,8 +1,9 @@
 import { toHiragana } from '@fudemichi/japanese';
+import { plainText } from '../forms';
 
 /** A text made ready for look-up, with the way back to what was typed. */
 export interface FoldedText {
-  /** In NFKC and lower case. */
+  /** As `plainText` gives it. */
   text: string;
   /** The same, with katakana as hiragana: what the dictionary's keys are compared with. */
   key: string;
@@ -16,7 +17,7 @@ export function foldText(input: string): FoldedText {
   const offsets: number[] = [];
   // A voicing mark folds together with its kana: ｶﾞ is two code points and ガ is one.
   for (const [cluster, , mark] of input.matchAll(/([^])([ﾞﾟ\u3099\u309a]?)/gu)) {
-    text += cluster.normalize('NFKC').toLowerCase();
+    text += plainText(cluster);
     while (offsets.length < text.length) offsets.push(offset);
     offset += 1 + mark.length;
   }

@@ -1,6 +1,7 @@
 /** Everything that can start at one place in a sentence, each with its cost. */
-import { hasKatakana, readEndings, type Inflection } from '@fudemichi/japanese';
-import { rootNumbered } from '../forms';
+import { readEndings, type Inflection } from '@fudemichi/japanese';
+import { costOfEndings } from '../endingCosts';
+import { katakanaUse, rootNumbered } from '../forms';
 import type { Candidate } from './candidates';
 import type { FoldedText } from './foldedText';
 import { BREAK, ROLES, TAILS, tailOfInflection, tailOfRole, type Role } from './roles';
@@ -15,23 +16,21 @@ export interface Piece {
   endings?: string[];
 }
 
-/** ネコ for ねこ is common enough. てれび for テレビ is mostly chance. */
-const AS_KATAKANA_COST = 35;
-const AS_HIRAGANA_COST = 70;
+/** By `katakanaUse`: てれび for テレビ is rare, ネコ for ねこ is common, and でジュール is chance. */
+const OTHER_KANA_COSTS = [70, 35, 200];
 
-const ENDING_COST = 6;
-const RARE_ENDING_COST = 70;
-/** These add one kana or none, so they fit by chance more than other endings do. */
-const SHORT_ENDING_COSTS: Record<string, number | undefined> = {
-  stem: 15,
-  command: 30,
-  potential: 20,
-  'short causative': 45,
-  'casual negative': 40,
-  'literary negative': 20,
-  'shows signs of': 20,
-  'in advance': 15,
+/** What these make often has an entry of its own, which says more: 大きさ, 分かりやすい, 思える. */
+const WORD_MAKING_COSTS: Record<string, number | undefined> = {
+  adverb: 10,
+  potential: 40,
+  noun: 65,
+  'easy to': 55,
+  'hard to': 55,
+  'shows signs of': 45,
 };
+
+/** 行った is 行く, but after を it is nearly always 行う. */
+const GOING_WITH_OBJECT_COST = 30;
 
 type Unknown = [pattern: RegExp, role: Role, cost: number];
 
@@ -40,17 +39,16 @@ const UNKNOWN_WORDS: Unknown[] = [
   [/\d+([.,]\d+)*/y, 'number', 50],
   [/[a-z][a-z\d]*/y, 'noun', 80],
   [/[ァ-ヺ][ァ-ヺー]*/y, 'noun', 190],
+  // Few surnames are in the dictionary, and as 山 and 田 the name 山田 would be misread.
+  [/\p{Script=Han}{2}(?=さん|くん|ちゃん|先生|[氏君様])/uy, 'noun', 115],
   [/\p{Script=Han}/uy, 'noun', 170],
   [/[ぁ-ゖー]/y, 'noun', 220],
 ];
 
 const BREAK_TAIL = TAILS.indexOf('break');
 
-function costOf({ names, rare }: Inflection): number {
-  return names.reduce(
-    (cost, name) => cost + (SHORT_ENDING_COSTS[name] ?? ENDING_COST),
-    rare ? RARE_ENDING_COST : 0,
-  );
+function costOf(inflection: Inflection): number {
+  return costOfEndings(inflection) + (WORD_MAKING_COSTS[inflection.names[0]] ?? 0);
 }
 
 function unknownPiece(text: string, start: number): Piece {
@@ -71,21 +69,18 @@ export function piecesAt(
   const pieces = [unknownPiece(text, start)];
   for (let end = start; end <= key.length; end++) {
     const found = candidates.get(key.slice(start, end));
-    if (!found) {
-      // One index may be only half of a character such as 𠮟.
-      if (end === start + 1) continue;
-      break;
-    }
-    const inKatakana = hasKatakana(text.slice(start, end));
+    if (!found) break;
+    const typedKatakana = katakanaUse(text.slice(start, end));
     for (const candidate of found) {
       const [, , , root, role, katakana, wordCost] = candidate;
       let cost = wordCost;
-      if (inKatakana !== (katakana === 1)) cost += inKatakana ? AS_KATAKANA_COST : AS_HIRAGANA_COST;
+      if (typedKatakana !== katakana) cost += OTHER_KANA_COSTS[typedKatakana];
 
       if (root === 0) {
         pieces.push({ start, end, role, tail: tailOfRole[role], cost, candidate });
         continue;
       }
+      if (rootNumbered(root) === 'iku' && text[start - 1] === 'を') cost += GOING_WITH_OBJECT_COST;
       for (const inflection of readEndings(text, end, rootNumbered(root))) {
         pieces.push({
           start,

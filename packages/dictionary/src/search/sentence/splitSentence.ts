@@ -1,8 +1,9 @@
-import { conjugatedFurigana, hasJapanese } from '@fudemichi/japanese';
+import { hasJapanese } from '@fudemichi/japanese';
 import type { Database } from '../../database';
 import { resultsOf } from '../hits';
 import type { Chip, WordResult } from '../results';
 import { findCandidates, type Candidate } from './candidates';
+import { chipFurigana } from './chipFurigana';
 import { foldText, type FoldedText } from './foldedText';
 import { piecesAt, type Piece } from './pieces';
 import { BREAK, GRAMMAR_ROLES, joinCosts, ROLES, TAILS } from './roles';
@@ -75,14 +76,16 @@ export async function readSentence(db: Database, input: string): Promise<Sentenc
         const offset = folded.offsets[piece.start];
         const text = characters.slice(offset, folded.offsets[piece.end]).join('');
         const word = wordOf.get(piece) ?? null;
-        return { text, offset, furigana: conjugatedFurigana(word?.furigana ?? [], text), word };
+        const before = folded.text.charAt(piece.start - 1);
+        const after = folded.text.slice(piece.end, piece.end + 2);
+        return { text, offset, furigana: chipFurigana(word, { before, text, after }), word };
       })
       .filter(chip => chip.text),
     words: results.filter((_, index) => !GRAMMAR_ROLES.includes(ROLES[hits[index].piece.role])),
   };
 }
 
-/** The words of any text, in two statements. Punctuation, spaces and Latin text get no chip. */
+/** The words of any text, in three statements. Punctuation, spaces and Latin text get no chip. */
 export async function splitSentence(db: Database, text: string): Promise<Chip[]> {
   return (await readSentence(db, text)).chips;
 }
