@@ -36,6 +36,8 @@ function useConnectionsQuery(
     retry: false,
     refetchOnReconnect: false,
     refetchOnWindowFocus: false,
+    // The store keeps the result.
+    gcTime: 0,
     ...options,
   });
 }
@@ -61,9 +63,10 @@ interface Freshness {
 export function useConnectionsFreshness(): Freshness {
   const { error, refetch } = useConnectionsQuery();
   const online = useOnline();
+  const pullFailure = useAppSelector(state => state.sync.failure);
   return {
     offline: !online || (error instanceof ApiError && error.code === 'unreachable'),
-    failure: error && reasonFor(error),
+    failure: error ? reasonFor(error) : pullFailure,
     retry: () => refetch(),
   };
 }

@@ -17,8 +17,9 @@ function NextStep({ connection }: { connection: Connection }): ReactNode {
   const account = useAccount();
   const { ways } = TOOL_GUIDES[connection.tool];
   const [chosen, setChosen] = useState(ways[0]);
-  const way = ways.find(({ via }) => via === connection.via) ?? chosen;
-  const choice = ways.length > 1 && !connection.via && (
+  const inUse = connection.needs_reconnect ? null : connection.via;
+  const way = ways.find(({ via }) => via === inUse) ?? chosen;
+  const choice = ways.length > 1 && !inUse && (
     <Chips
       label="Connect with"
       options={ways.map(value => ({ value, label: value.name }))}
@@ -35,9 +36,7 @@ function NextStep({ connection }: { connection: Connection }): ReactNode {
       </ToolBody>
     );
   }
-  if (connection.via === 'token' && !connection.needs_reconnect) {
-    return <TokenSync connection={connection} />;
-  }
+  if (inUse === 'token') return <TokenSync connection={connection} />;
   const Form = way.via === 'file' ? FileImport : TokenEntry;
   return (
     <Form connection={connection} way={way}>

@@ -38,7 +38,7 @@ export function DisconnectRow({
       <Sheet
         open={asking}
         title={`Disconnect ${TOOL_NAMES[tool]}?`}
-        message={`${via === 'token' ? 'Our server forgets its token. ' : ''}Your writing progress is kept, whether or not its items stay in Exposed.`}
+        message={`${via === 'token' ? 'Our server forgets its token. ' : ''}Your writing progress is kept either way.`}
         onCancel={cancel}
       >
         <Button label="Disconnect and keep its items" onPress={() => disconnect('keep')} />

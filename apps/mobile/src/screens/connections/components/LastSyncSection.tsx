@@ -2,14 +2,22 @@ import type { Connection } from '@fudemichi/protocol';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { EyeIcon } from '../../../components/icons';
-import { Row } from '../../../components/Row';
+import { Row, type RowProps } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { lastSyncInWords } from '../../../lib/connectionWording';
 
-function Figure({ count }: { count: number }): ReactNode {
-  return <Text type="title">{count.toLocaleString('en')}</Text>;
+function CountRow({ count, ...row }: RowProps & { count: number }): ReactNode {
+  const figure = count.toLocaleString('en');
+  return (
+    <Row
+      accessible
+      aria-label={`${row.title}: ${figure}`}
+      trailing={<Text type="title">{figure}</Text>}
+      {...row}
+    />
+  );
 }
 
 export function LastSyncSection({ connection }: { connection: Connection }): ReactNode {
@@ -19,13 +27,8 @@ export function LastSyncSection({ connection }: { connection: Connection }): Rea
   if (!last_sync && item_count === 0) return null;
   return (
     <Section title={last_sync ? lastSyncInWords(connection, now) : 'So far'}>
-      <Row accessible title="Words and kanji" aside={<Figure count={item_count} />} />
-      <Row
-        accessible
-        title="Skipped"
-        detail="Not in the dictionary"
-        aside={<Figure count={skipped_count} />}
-      />
+      <CountRow title="Words and kanji" count={item_count} />
+      <CountRow title="Skipped" detail="Not in the dictionary" count={skipped_count} />
       <Row
         icon={EyeIcon}
         title="See them in Exposed"

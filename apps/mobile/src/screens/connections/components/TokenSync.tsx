@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { reasonFor } from '../../../api/client';
 import { Button } from '../../../components/Button';
 import { RefreshCwIcon } from '../../../components/icons';
+import { Text } from '../../../components/Text';
 import { useSyncTool } from '../../../hooks/useConnectionChanges';
 import { useOnline } from '../../../hooks/useOnline';
 import { isUnderWay } from '../../../lib/connectionWording';
@@ -24,6 +25,10 @@ export function TokenSync({ connection }: { connection: Connection }): ReactNode
           onPress={asking.mutate}
         />
       }
-    />
+    >
+      {isUnderWay(connection) && !connection.last_sync && (
+        <Text type="prose">The first sync can take a few minutes. It goes on if you leave.</Text>
+      )}
+    </ToolBody>
   );
 }

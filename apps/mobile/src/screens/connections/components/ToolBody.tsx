@@ -35,7 +35,8 @@ export function ToolBody({ connection, way, problem, actions, children }: Props)
   useAnnouncement(problem);
   return (
     <>
-      <Scroll>
+      {/* A new problem starts the page at its top, where the problem is told. */}
+      <Scroll key={problem}>
         <View className="gap-3 pt-5">
           <View className="flex-row flex-wrap gap-2">
             <StateTag connection={connection} />
@@ -44,13 +45,17 @@ export function ToolBody({ connection, way, problem, actions, children }: Props)
           {problem && <Note tone="wrong" icon={CircleAlertIcon} message={problem} />}
           <LastSyncNote />
           {connection.notice && <Note message={connection.notice} />}
-          <Text type="prose">{about}</Text>
+          {!isConnected && <Text type="prose">{about}</Text>}
           {caution && <Text tone="soft-ink">{caution}</Text>}
           {children}
         </View>
         <LastSyncSection connection={connection} />
         {way && <StepsSection way={way} />}
-        {isConnected && <DisconnectRow connection={connection} />}
+        {isConnected && (
+          <View className="pt-2">
+            <DisconnectRow connection={connection} />
+          </View>
+        )}
       </Scroll>
       <Footer>{actions}</Footer>
     </>

@@ -2,7 +2,6 @@ import type { RatedExposure } from '@fudemichi/study';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Section } from '../../../components/Section';
-import { Text } from '../../../components/Text';
 import { useConnection } from '../../../hooks/useConnections';
 import { useExposedItems } from '../../../hooks/useExposures';
 import { useNow } from '../../../hooks/useNow';
@@ -22,18 +21,12 @@ export function SourceSection({
   const shown = useExposedItems(exposures, ITEMS_SHOWN);
   const connection = useConnection(source.tool);
   const now = useNow();
+  const name = sourceName(source.tool);
   const seeAll = { label: 'See all', onPress: () => navigation.navigate('ExposureSource', source) };
   if (shown.length === 0) return null;
   return (
     <Section
-      title={sourceName(source.tool)}
-      aside={
-        connection?.last_sync && (
-          <Text type="small" tone="soft-ink">
-            {lastSyncInWords(connection, now)}
-          </Text>
-        )
-      }
+      title={connection?.last_sync ? `${name} · ${lastSyncInWords(connection, now)}` : name}
       action={exposures.length > ITEMS_SHOWN ? seeAll : undefined}
     >
       {shown.map(exposed => (
