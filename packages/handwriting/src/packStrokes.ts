@@ -2,7 +2,7 @@ import { simplify } from './geometry';
 import type { Model } from './model';
 
 /** The watches divide by the same number. */
-const STEPS_A_SIDE = 1000;
+export const STEPS_A_SIDE = 1000;
 /** About a pixel on a watch. */
 const TOLERANCE = 0.003;
 

@@ -51,8 +51,13 @@ test('a stroke passes however many points the screen reports', () => {
   expect(verdictOn(writtenUpTo('の', 0), stroke)).toBe('accepted');
 });
 
-test('the first stroke of 小 passes without its hook', () => {
-  expect(verdictOn(writtenUpTo('小', 0), firstPart(strokesOf('小')[0], 0.85))).toBe('accepted');
+test.each([
+  ['小', 0, 0.85],
+  ['こ', 0, 0.7],
+  ['に', 1, 0.7],
+])('in %s, stroke %i passes without its final flick', (literal, index, share) => {
+  const plain = firstPart(strokesOf(literal)[index], share);
+  expect(verdictOn(writtenUpTo(literal, index), plain)).toBe('accepted');
 });
 
 test('a perfectly vertical last stroke of 叩 passes', () => {

@@ -4,7 +4,7 @@ import { LAST, type Trace } from './trace';
 
 const LEAST_SCALE = 0.5;
 /** How firmly the fit holds to each assumption until the ink says otherwise. */
-const PULL = { toCentre: 0.6, toUsualScale: 0.15, toSquare: 0.15 };
+const PULL = { toCentre: 0.6, toUsualScale: 0.15, toSquare: 0.3 };
 
 /** Where the model lies on the canvas: x' = x · scaleX + shiftX, and the same for y. */
 export interface Placement {

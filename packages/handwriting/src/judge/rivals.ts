@@ -4,10 +4,9 @@ import { misfit } from './misfit';
 import { traceOf, type Trace } from './trace';
 import type { Reason } from './verdict';
 
-/** A rival has to win even with its misfit multiplied by `share` and the rest added. */
-const HANDICAP = { share: 1.1, usual: 0.035, joined: 0.01, unfinished: 0.06 };
-/** An unfinished stroke has this many of the points. Dots and ticks are too short to have one. */
-const UNFINISHED = { points: 14, leastLength: 0.2 };
+/** A rival has to win even with its misfit multiplied by `share` and one of the rest added. */
+const HANDICAP = { share: 1.1, usual: 0.035, joined: 0.01, unfinished: 0.05 };
+const UNFINISHED = { points: 14, leastLength: 0.24, mostSize: 0.8 };
 
 interface Rival {
   reason: Reason;
@@ -24,13 +23,20 @@ function rival(reason: Reason, trace: Trace, handicap = HANDICAP.usual): Rival {
   return { reason, trace, handicap };
 }
 
-function rivalsOf({ expected, written, later, joinedInPrint }: Attempt): Rival[] {
+/** A dot is never unfinished. Nor is a full-sized stroke that lacks only its flick, as in こ. */
+function mayBeUnfinished(drawn: Trace, expected: Trace): boolean {
+  return (
+    expected.length > UNFINISHED.leastLength && drawn.size < UNFINISHED.mostSize * expected.size
+  );
+}
+
+function rivalsOf({ drawn, expected, written, later, joinedInPrint }: Attempt): Rival[] {
   const rivals = [
     rival('backwards', { ...expected, points: [...expected.points].reverse() }),
     ...later.map(trace => rival('comesLater', trace)),
     ...written.map(trace => rival('alreadyWritten', trace)),
   ];
-  if (expected.length > UNFINISHED.leastLength) {
+  if (mayBeUnfinished(drawn, expected)) {
     const unfinished = traceOf(expected.points.slice(0, UNFINISHED.points));
     rivals.push(rival('tooShort', unfinished, HANDICAP.unfinished));
   }
