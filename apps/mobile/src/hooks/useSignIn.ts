@@ -13,7 +13,6 @@ import {
   type DeviceRows,
 } from '../store/account/signIn';
 import { useAppDispatch, useAppSelector } from './useAppStore';
-import { useToast } from './useToast';
 
 /** Offline, these fail at once and say so. Left to wait, they would act long after the tap. */
 const AT_ONCE = { networkMode: 'always', gcTime: 0 } as const;
@@ -44,13 +43,11 @@ interface CodeCheck {
 export function useCodeCheck(email: string): CodeCheck {
   const api = useApi();
   const dispatch = useAppDispatch();
-  const toast = useToast();
   const [question, setQuestion] = useState<OwnerQuestion | null>(null);
 
   const entry = useMutation({
     mutationFn: ({ admission, rows }: { admission: Admission; rows: DeviceRows }) =>
       dispatch(signIn(admission, rows)),
-    onSuccess: () => toast('You are signed in.'),
     ...AT_ONCE,
   });
   const check = useMutation({

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Glyph } from '../../components/drawing/Glyph';
 import { Footer } from '../../components/Footer';
-import { LinkIcon } from '../../components/icons';
+import { CheckIcon, LinkIcon } from '../../components/icons';
 import { Logo } from '../../components/Logo';
+import { Note } from '../../components/Note';
 import { BarePage } from '../../components/Page';
 import { GlyphSizedPictogram } from '../../components/Pictogram';
 import { Row } from '../../components/Row';
@@ -37,6 +38,9 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
             Trace first. The guide fades as you remember.
           </Text>
         </View>
+        {account && (
+          <Note icon={CheckIcon} tone="accent" message={`Signed in as ${account.email}`} />
+        )}
         <Section title="Where would you like to start?">
           <View className="rounded-card border border-hairline bg-raised px-4">
             <Row
