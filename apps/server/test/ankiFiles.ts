@@ -1,5 +1,5 @@
 /** Builds Anki's files, with the tables and columns that an importer reads. */
-import { exportBytes, insertRows, openInMemory } from '@fudemichi/sqlite/node';
+import { closeToBytes, insertRows, openInMemory } from '@fudemichi/sqlite/node';
 import { zipSync } from 'fflate';
 
 export type Generation = 'anki2' | 'anki21' | 'anki21b';
@@ -74,7 +74,7 @@ export async function ankiCollection(notes: TestNote[], ver: 11 | 18): Promise<U
     insertRows(db, 'fields', fields.flat());
     db.exec(USE_ANKI_COLLATION);
   }
-  const bytes = await exportBytes(db);
+  const bytes = await closeToBytes(db);
   db.close();
   return bytes;
 }

@@ -54,7 +54,11 @@ export function japaneseLine(cell: string): string {
     .replace(CLOZE_MARKS, '')
     .replace(INVISIBLE, '')
     .normalize('NFKC');
-  return plain.split('\n').find(hasJapanese)?.slice(0, MAX_LINE_LENGTH) ?? '';
+  const [first = '', second = ''] = plain.split('\n').filter(hasJapanese);
+  // A spelling is no longer than the reading above it, and an example is.
+  const isReadingAbove =
+    !hasKanji(first) && hasKanji(second) && second.trim().length <= first.length;
+  return (isReadingAbove ? `${first};${second}` : first).slice(0, MAX_LINE_LENGTH);
 }
 
 function japaneseRuns(line: string): string[] {

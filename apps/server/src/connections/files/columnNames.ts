@@ -5,7 +5,7 @@ const NAMES: [ColumnRole, RegExp][] = [
   ['chinese', /hanzi|chinese|simplified|traditional|^(中文|中国語)$/i],
   [
     'aside',
-    /meaning|definition|gloss|english|translation|keyword|note|comment|example|tag|audio|lesson|speech|^(意味|英語|英訳|訳|例文|品詞|備考|メモ|課|番号)$/i,
+    /meaning|definition|gloss|english|translation|keyword|note|comment|example|tag|audio|lesson|speech|type|class|level|category|释义|意思|翻译|例句|词性|^(意味|英語|英訳|訳|例文|品詞|備考|メモ|課|番号)$/i,
   ],
   [
     'reading',
@@ -13,7 +13,7 @@ const NAMES: [ColumnRole, RegExp][] = [
   ],
   [
     'word',
-    /word|vocab|expression|term|kanji|character|japanese|item|^(単語|語彙|語句|言葉|表現|表記|漢字|日本語)$/i,
+    /word|vocab|expression|term|kanji|character|japanese|item|^(単語|語彙|語句|言葉|表現|表記|漢字|日本語|单词|日语|日文)$/i,
   ],
 ];
 

@@ -31,7 +31,7 @@ function share({ texts }: Column, test: (text: string) => boolean): number {
 const SIGNS_OF_THE_WORD: ((column: Column) => boolean)[] = [
   ({ role }) => role !== 'aside',
   // A column of 名詞 and 動詞, or of 第1課, repeats itself.
-  ({ texts }) => new Set(texts).size > texts.length / 2,
+  ({ role, texts }) => role === 'word' || new Set(texts).size > texts.length / 2,
   column => share(column, text => text.length <= LONGEST_USUAL_WORD) > 0.5,
   column => share(column, hasKanji) > 0.1,
   ({ role }) => role === 'word',
@@ -74,12 +74,12 @@ function readRows(table: Table): Studied[][] {
     column => column !== word && column.role !== 'aside' && share(column, isKana) > 0.5,
   );
   // In a deck of kanji, 食 stands for itself and not for the word しょく.
-  const kind = share(word, isKanji) > 0.9 ? 'kanji' : 'text';
+  const isDeckOfKanji = share(word, isKanji) > 0.9;
   return table.rows.map(({ cells, standing }) => {
     const words = wordsAt(cells, word.index);
     const readings = kana ? wordsAt(cells, kana.index) : [];
     return (words.length > 0 ? words : readings).map(({ text, reading }) => ({
-      kind,
+      kind: isDeckOfKanji && isKanji(text) ? 'kanji' : 'text',
       text,
       reading: reading ?? (hasKanji(text) ? readings.at(0)?.text : undefined),
       ...standing,
