@@ -74,9 +74,7 @@ export async function ankiCollection(notes: TestNote[], ver: 11 | 18): Promise<U
     insertRows(db, 'fields', fields.flat());
     db.exec(USE_ANKI_COLLATION);
   }
-  const bytes = await closeToBytes(db);
-  db.close();
-  return bytes;
+  return closeToBytes(db);
 }
 
 export const ZSTD_BLOCK_BYTES = 128 * 1024;

@@ -77,6 +77,14 @@ describe('a word’s page', () => {
     expect((await word('w_一寸_ちょっと')).word.text).toBe('ちょっと');
   });
 
+  test('an everyday word is headed by the spelling that a beginner meets', async () => {
+    expect((await word('w_直す_なおす')).word.text).toBe('直す');
+  });
+
+  test('the first sense is one that the heading has', async () => {
+    expect((await word('w_砂_すな')).word.meanings).toContain('sand');
+  });
+
   test('parts of speech are in plain words', async () => {
     const [sense] = (await word('w_食べる_たべる')).senses;
     expect(sense.partsOfSpeech).toEqual(['Ichidan verb', 'Transitive']);

@@ -2,43 +2,24 @@ import { characterId } from '@fudemichi/study';
 import type { Database } from './database';
 import type { Character } from './entries';
 
-interface CharacterRow {
-  literal: string;
-  type: Character['type'];
-  strokes: string;
-  number_positions: string;
-  meanings: string;
-  on_readings: string;
-  kun_readings: string;
-  romaji: string | null;
-  look_alikes: string;
-}
+type StoredCharacter = Omit<Character, 'kind' | 'id' | 'similarIds'>;
 
 /** The kana and kanji of a text, each once, in the order met. */
 export async function findCharacters(db: Database, text: string): Promise<Character[]> {
   if (!text) return [];
-  const rows = await db.select<CharacterRow>(
-    `SELECT literal, characters.type, strokes, number_positions, meanings,
-            on_readings, kun_readings, romaji, look_alikes
+  const rows = await db.select<{ stored: string; look_alikes: string }>(
+    `SELECT look_alikes, json_object(
+       'literal', literal, 'type', characters.type, 'romaji', romaji, 'meanings', json(meanings),
+       'strokes', json(strokes), 'numberPositions', json(number_positions),
+       'onReadings', json(on_readings), 'kunReadings', json(kun_readings)
+     ) AS stored
      FROM json_each(?) AS asked JOIN characters ON literal = asked.value
      ORDER BY asked.key`,
     [JSON.stringify([...new Set(text)])],
   );
-  return rows.map(toCharacter);
-}
-
-function toCharacter(row: CharacterRow): Character {
-  return {
-    kind: 'char',
-    id: characterId(row.literal),
-    literal: row.literal,
-    type: row.type,
-    strokes: JSON.parse(row.strokes),
-    numberPositions: JSON.parse(row.number_positions),
-    meanings: JSON.parse(row.meanings),
-    onReadings: JSON.parse(row.on_readings),
-    kunReadings: JSON.parse(row.kun_readings),
-    romaji: row.romaji,
-    similarIds: [...row.look_alikes].map(characterId),
-  };
+  return rows.map(row => {
+    const stored: StoredCharacter = JSON.parse(row.stored);
+    const similarIds = [...row.look_alikes].map(characterId);
+    return { kind: 'char', id: characterId(stored.literal), ...stored, similarIds };
+  });
 }

@@ -1,6 +1,6 @@
 import { characterId } from '@fudemichi/study';
 import type { Database } from './database';
-import type { Path, Phrase, Word } from './entries';
+import type { Path, PathUnit, Phrase, Word } from './entries';
 import { inOrder } from './inOrder';
 import { phrasesByNumber } from './phrases';
 import { wordsByNumber } from './words';
@@ -10,33 +10,25 @@ export interface UnitExtras {
   phrases: Phrase[];
 }
 
-interface UnitRow {
-  id: string;
-  path: string;
-  title: string;
-  section: string;
-  literals: string;
-}
+type PathRow = Pick<Path, 'id' | 'series' | 'title'> & { units: string };
+type StoredUnit = [id: string, title: string, section: string, literals: string];
 
 export async function listPaths(db: Database): Promise<Path[]> {
-  const [paths, units] = await Promise.all([
-    db.select<Pick<Path, 'id' | 'series' | 'title'>>(
-      'SELECT id, series, title FROM paths ORDER BY number',
-    ),
-    db.select<UnitRow>('SELECT id, path, title, section, literals FROM units ORDER BY number'),
-  ]);
-  return paths.map(path => ({
+  // Handing over 850 units as rows takes longer than parsing them as JSON.
+  const rows = await db.select<PathRow>(
+    `SELECT paths.id, series, paths.title,
+            json_group_array(json_array(units.id, units.title, section, literals) ORDER BY units.number) AS units
+     FROM paths JOIN units ON path = paths.id GROUP BY paths.number ORDER BY paths.number`,
+  );
+  return rows.map(path => ({
     ...path,
     kind: path.series === 'kana' ? 'kana' : 'kanji',
-    units: units
-      .filter(unit => unit.path === path.id)
-      .map(({ id, title, section, literals }) => ({
-        id,
-        title,
-        section,
-        itemIds: [...literals].map(characterId),
-      })),
+    units: (JSON.parse(path.units) as StoredUnit[]).map(toUnit),
   }));
+}
+
+function toUnit([id, title, section, literals]: StoredUnit): PathUnit {
+  return { id, title, section, itemIds: [...literals].map(characterId) };
 }
 
 /** The words and phrases that a learner can write for the first time after this unit. */

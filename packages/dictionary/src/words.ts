@@ -13,6 +13,8 @@ export interface WordRow {
   common: number;
 }
 
+type PromptRow = WordRow & Record<'literal' | 'prompt_text' | 'prompt_furigana', string>;
+
 const WORD_COLUMNS = `number, id, text, reading, furigana, common, senses -> '$[0][0]' AS glosses`;
 
 /** Too much for a list row, as in "cat (esp. the domestic cat, Felis catus)". */
@@ -43,30 +45,30 @@ export async function promptWords(
   db: Database,
   literals: readonly string[],
 ): Promise<Map<string, Word>> {
-  const rows = await db.select<WordRow & { literal: string }>(
-    `SELECT literal, ${WORD_COLUMNS}
+  const rows = await db.select<PromptRow>(
+    `SELECT literal, prompt_text, prompt_furigana, ${WORD_COLUMNS}
      FROM character_words JOIN words ON number = prompt
      WHERE literal IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(literals)],
   );
-  return new Map(rows.map(row => [row.literal, speltWith(row.literal, toWord(row))]));
+  return new Map(
+    rows.map(row => [
+      row.literal,
+      toWord({ ...row, text: row.prompt_text, furigana: row.prompt_furigana, id: idOf(row) }),
+    ]),
+  );
 }
 
-function speltWith(literal: string, word: Word): Word {
-  const typed = TYPED_SHAPES[literal];
-  if (!typed) return word;
-  const furigana = word.furigana.map(part => ({
-    ...part,
-    text: part.text.replace(typed, literal),
-  }));
-  return { ...word, furigana, text: furigana.map(part => part.text).join('') };
+function idOf({ id, text, reading }: WordRow): string {
+  return id ?? wordId(text, reading);
 }
 
-export function toWord({ id, text, reading, furigana, glosses, common }: WordRow): Word {
+export function toWord(row: WordRow): Word {
+  const { text, reading, furigana, glosses, common } = row;
   const meanings = (JSON.parse(glosses) as string[]).map(gloss => gloss.replace(LONG_ASIDE, ''));
   return {
     kind: 'word',
-    id: id ?? wordId(text, reading),
+    id: idOf(row),
     text,
     reading,
     furigana: unpackFurigana(text, furigana),

@@ -9,13 +9,22 @@ import type {
 export type { Connection };
 
 /** Opens a copy of a database file's bytes in memory. */
-export function openBytes({ capi, oo1, wasm }: Sqlite3Static, bytes: Uint8Array): Connection {
-  const connection = new oo1.DB();
+export function openBytes(sqlite: Sqlite3Static, bytes: Uint8Array): Connection {
+  return loadBytes(sqlite, new sqlite.oo1.DB(), 'main', bytes);
+}
+
+/** Puts a copy of a file's bytes in the place of one of a connection's databases. */
+export function loadBytes(
+  { capi, wasm }: Sqlite3Static,
+  connection: Connection,
+  name: string,
+  bytes: Uint8Array,
+): Connection {
   const size = bytes.length;
   const copy = wasm.alloc(Math.max(1, size));
   wasm.heap8u().set(bytes, copy);
   const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE + capi.SQLITE_DESERIALIZE_RESIZEABLE;
-  return connection.checkRc(capi.sqlite3_deserialize(connection, 'main', copy, size, size, flags));
+  return connection.checkRc(capi.sqlite3_deserialize(connection, name, copy, size, size, flags));
 }
 
 export function asDatabase(connection: Connection): Database {

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Database } from '@fudemichi/dictionary';
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
-import { asDatabase, openBytes, type Connection } from './index';
+import { asDatabase, loadBytes, openBytes, type Connection } from './index';
 import { insertWith } from './insertRows';
 
 export const DICTIONARY_FILE = join(__dirname, '../../../data/build/dictionary.sqlite');
@@ -35,8 +35,24 @@ export async function openDictionary(path = DICTIONARY_FILE): Promise<Database> 
   return asDatabase(await openInMemory(await readFile(path)));
 }
 
-export function exportBytes(connection: Connection): Uint8Array {
-  return sqlite.capi.sqlite3_js_db_export(connection);
+/** Closes the connection, and gives what it held as a file's bytes. */
+export function closeToBytes(connection: Connection): Uint8Array {
+  const bytes = sqlite.capi.sqlite3_js_db_export(connection);
+  connection.close();
+  return bytes;
+}
+
+/** Adds the tables of another file, with their rows. They must be ordinary tables, not FTS5's. */
+export function addTables(connection: Connection, bytes: Uint8Array): void {
+  connection.exec(`ATTACH ':memory:' AS other`);
+  loadBytes(sqlite, connection, 'other', bytes);
+  const tables = connection.selectObjects(
+    `SELECT name, sql FROM other.sqlite_schema WHERE type = 'table'`,
+  );
+  for (const { name, sql } of tables) {
+    connection.exec(`${sql}; INSERT INTO main.${name} SELECT * FROM other.${name}`);
+  }
+  connection.exec('DETACH other');
 }
 
 /** Inserts rows whose keys are the table's columns. A list or an object is stored as JSON. */

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { exportBytes, openInMemory } from '@fudemichi/sqlite/node';
+import { closeToBytes, openInMemory } from '@fudemichi/sqlite/node';
 import { buildDictionary } from '../src/build';
 import { checkForStore } from '../src/storeCheck';
 import { scratchFile, scratchFolder } from '../test/scratch';
@@ -10,7 +10,7 @@ async function dictionaryWith(phrases: number) {
   connection.exec(`
     WITH RECURSIVE numbers(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers LIMIT ${phrases})
     INSERT INTO phrases SELECT n, n, '', '', '', 0, '' FROM numbers`);
-  return Buffer.from(exportBytes(connection));
+  return Buffer.from(closeToBytes(connection));
 }
 
 const check = (bytes: Buffer) => checkForStore(scratchFile('dictionary.sqlite', bytes));

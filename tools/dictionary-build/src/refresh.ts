@@ -5,12 +5,14 @@ import { buildDictionary } from './build';
 import type { Sources } from './dataFiles';
 import { editionOf } from './edition';
 import { replaceFile } from './replaceFile';
+import type { SearchTablesStarter } from './searchTables';
 
 /** Builds the dictionary into a folder, unless the one there comes from the same inputs. */
 export async function refreshDictionary(
   sources: Sources,
   folder: string,
   say: (line: string) => void,
+  startSearch?: SearchTablesStarter,
 ): Promise<void> {
   const file = join(folder, 'dictionary.sqlite');
   const labelFile = join(folder, 'dictionary.json');
@@ -27,7 +29,8 @@ export async function refreshDictionary(
   const started = Date.now();
   const seconds = (): string => `${Math.round((Date.now() - started) / 1000)} s`;
   say('Building the dictionary');
-  const bytes = await buildDictionary(sources, step => say(`${seconds().padStart(6)}  ${step}`));
+  const announce = (step: string): void => say(`${seconds().padStart(6)}  ${step}`);
+  const bytes = await buildDictionary(sources, announce, startSearch);
   await mkdir(folder, { recursive: true });
   await replaceFile(file, bytes);
   await replaceFile(labelFile, label);

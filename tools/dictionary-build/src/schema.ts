@@ -21,6 +21,8 @@ export const SCHEMA = `
   CREATE TABLE character_words (
     literal TEXT PRIMARY KEY,
     prompt INTEGER,
+    prompt_text TEXT, -- The word spelt with this kanji, which need not be its main form.
+    prompt_furigana TEXT,
     examples TEXT NOT NULL
   ) WITHOUT ROWID;
   CREATE TABLE radicals (

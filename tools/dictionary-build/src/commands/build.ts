@@ -1,10 +1,12 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { parentPort, workerData } from 'node:worker_threads';
 import { BUILD_FOLDER, DOWNLOADS_FOLDER, findSources, REPOSITORY } from '../dataFiles';
 import { refreshDictionary } from '../refresh';
 import { runCommand } from '../refusal';
+import { inSecondThread, serveSearchTables } from '../searchTables';
 
-runCommand(async () => {
+async function build(): Promise<void> {
   const { values } = parseArgs({
     options: {
       downloads: { type: 'string', default: DOWNLOADS_FOLDER },
@@ -12,5 +14,9 @@ runCommand(async () => {
     },
   });
   const sources = findSources(resolve(REPOSITORY, values.downloads));
-  await refreshDictionary(sources, resolve(REPOSITORY, values.out), console.log);
-});
+  const folder = resolve(REPOSITORY, values.out);
+  await refreshDictionary(sources, folder, console.log, inSecondThread(__filename));
+}
+
+if (parentPort) serveSearchTables(parentPort, workerData);
+else runCommand(build);

@@ -7,7 +7,7 @@ import {
 } from '@fudemichi/japanese';
 import type { Sentence } from '../sources/tatoeba';
 import type { Headword } from '../words/headwords';
-import { isCrude, isCrudeEnglish } from '../words/wordKinds';
+import { isCrudeEnglish } from '../words/wordKinds';
 import { withCounterSounds } from './counters';
 import type { Link, LinkedPhrase } from './linkedPhrase';
 import { wordMatcher } from './tatoebaWords';
@@ -19,21 +19,24 @@ export async function linkTatoeba(
   words: readonly Headword[],
   align: AlignFurigana,
 ): Promise<LinkedPhrase[]> {
-  const matchWord = wordMatcher(words, align);
+  const heads = new Set<string>();
+  for (const sentence of sentences) for (const { head } of sentence.words) heads.add(head);
+  const matchWord = wordMatcher(words, heads, align);
   const tokenize = await loadTokenizer(align);
-  const crudeWords = new Set(words.filter(isCrude));
 
   return sentences.flatMap((sentence): LinkedPhrase | [] => {
     const { text, translation } = sentence;
     const links: Link[] = [];
     const parts: FuriganaPart[] = [];
     let end = 0;
+    let crude = isCrudeEnglish(translation);
     for (const indexed of sentence.words) {
       const start = text.indexOf(indexed.surface, end);
       const match = matchWord(indexed);
       if (start < 0 || !match || splitsNumber(text[start - 1], indexed.surface)) continue;
       parts.push({ text: text.slice(end, start) }, ...match.furigana);
       end = start + indexed.surface.length;
+      crude ||= match.crude;
       const checkedSense = indexed.checked ? (indexed.sense ?? 1) : null;
       links.push({ start, end, word: match.word, checkedSense });
     }
@@ -46,7 +49,6 @@ export async function linkTatoeba(
       );
       if (furigana.some(isUnread)) return [];
     }
-    const crude = isCrudeEnglish(translation) || links.some(link => crudeWords.has(link.word));
     return {
       id: `p_t${sentence.id}`,
       text,

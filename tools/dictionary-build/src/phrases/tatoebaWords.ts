@@ -11,27 +11,34 @@ import {
 import { cheapestFirst } from '../lists';
 import type { IndexedWord } from '../sources/tatoeba';
 import { indexByForm, readingOf, type Headword } from '../words/headwords';
+import { isCrude } from '../words/wordKinds';
 
 export interface Match {
   word: Headword;
   /** A kanji that the entry does not explain is left without a reading. */
   furigana: FuriganaPart[];
+  crude: boolean;
 }
 
 /** `words` come most everyday first, which settles what the index leaves open. */
 export function wordMatcher(
   words: readonly Headword[],
+  heads: ReadonlySet<string>,
   align: AlignFurigana,
 ): (indexed: IndexedWord) => Match | null {
-  const byForm = indexByForm(words);
+  const byForm = indexByForm(words, heads);
   const matches = new Map<IndexedWord, Match | null>();
 
   return indexed => {
-    if (!matches.has(indexed)) {
+    let match = matches.get(indexed);
+    if (match === undefined) {
       const [word] = cheapestFirst(byForm.get(indexed.head) ?? [], each => misfit(each, indexed));
-      matches.set(indexed, word ? { word, furigana: furiganaOf(word, indexed, align) } : null);
+      match = word
+        ? { word, furigana: furiganaOf(word, indexed, align), crude: isCrude(word) }
+        : null;
+      matches.set(indexed, match);
     }
-    return matches.get(indexed) ?? null;
+    return match;
   };
 }
 

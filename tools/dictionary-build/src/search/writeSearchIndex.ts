@@ -13,7 +13,7 @@ import { SEARCH_SCHEMA } from './schema';
 interface Searchable {
   kanji: readonly Kanji[];
   words: readonly RankedWord[];
-  phrases: readonly NumberedPhrase[];
+  phrases: readonly Pick<NumberedPhrase, 'number' | 'text' | 'translation'>[];
   align: AlignFurigana;
 }
 

@@ -1,6 +1,6 @@
 import { isSearchOnly } from '@fudemichi/dictionary';
-import { indexBy } from '../lists';
-import type { Entry, Form, Reading } from '../sources/jmdict';
+import { cheapestFirst, indexBy } from '../lists';
+import type { Entry, Form, Reading, Sense } from '../sources/jmdict';
 
 /** An entry with the form that it is shown under. */
 export interface Headword extends Entry {
@@ -15,26 +15,26 @@ const COMMON_LISTS = ['news1', 'ichi1', 'spec1', 'spec2', 'gai1'];
 const ODD_SPELLING_TAGS = ['rK', 'sK'];
 
 export function toHeadword(entry: Entry): Headword {
-  const spelling = usualSpelling(entry);
+  // する is usually in kana, though JMdict files it under 為る.
+  const spelling = entry.senses[0].tags.includes('uk') ? undefined : mainSpelling(entry);
   const reading = spelling ? readingOf(entry, spelling.text) : usualKana(entry).text;
   const common = [...entry.spellings, ...entry.readings].some(form =>
     form.priorities.some(list => COMMON_LISTS.includes(list)),
   );
-  const { sequence, spellings, readings, senses } = entry;
-  return {
-    sequence,
-    spellings,
-    readings,
-    senses,
-    text: spelling?.text ?? reading,
-    reading,
-    common,
-  };
+  const { sequence, spellings, readings } = entry;
+  const text = spelling?.text ?? reading;
+  const senses = spelling ? ownSensesFirst(entry.senses, [text, reading]) : entry.senses;
+  return { sequence, spellings, readings, senses, text, reading, common };
 }
 
-/** None for a word that is usually in kana, as する is, though JMdict files it under 為る. */
-function usualSpelling({ spellings, senses }: Entry): Form | undefined {
-  if (senses[0].tags.includes('uk')) return undefined;
+/** The snapshot starts 砂 (sand) with "gold dust", which only the entry's 砂子 means. */
+function ownSensesFirst(senses: Sense[], pair: Pair): Sense[] {
+  const isOwn = ({ onlyFor }: Sense): boolean =>
+    onlyFor.length === 0 || pair.some(form => onlyFor.includes(form));
+  return isOwn(senses[0]) ? senses : cheapestFirst(senses, sense => (isOwn(sense) ? 0 : 1));
+}
+
+export function mainSpelling({ spellings }: Entry): Form | undefined {
   return spellings.find(({ tags }) => !tags.some(tag => ODD_SPELLING_TAGS.includes(tag)));
 }
 
@@ -68,6 +68,12 @@ export function pairsOf(word: Headword): Pair[] {
   );
 }
 
-export function indexByForm<Word extends Entry>(words: readonly Word[]): Map<string, Word[]> {
-  return indexBy(words, word => [...word.spellings, ...word.readings].map(form => form.text));
+/** The words that have each of the wanted spellings and readings. */
+export function indexByForm<Word extends Entry>(
+  words: readonly Word[],
+  wanted: ReadonlySet<string>,
+): Map<string, Word[]> {
+  return indexBy(words, word =>
+    [...word.spellings, ...word.readings].map(form => form.text).filter(text => wanted.has(text)),
+  );
 }

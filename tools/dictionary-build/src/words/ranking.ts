@@ -55,6 +55,7 @@ export function scoreWords(
     if (!id) continue;
     const place = unclaimed.get(id) ?? 0;
     word.score += BEGINNER_POINTS * (2 - place / everydayWords.length);
+    headWith(word, everydayWords[place]);
     word.plainEnglish = everydayWords[place].english.split(';').filter(Boolean);
     unclaimed.delete(id);
   }
@@ -69,6 +70,12 @@ export function rankWords(
   return cheapestFirst(words, word => -word.score - USES_WEIGHT * Math.log2(1 + usesOf(word))).map(
     (word, index) => Object.assign(word, { number: index + 1, uses: usesOf(word) }),
   );
+}
+
+/** The snapshot puts 治す before 直す, and し before よん. A beginner's list knows which is met first. */
+function headWith(word: Headword, { spelling, reading }: Written['everydayWords'][number]): void {
+  if (word.text !== word.reading && spelling !== reading)
+    Object.assign(word, { text: spelling, reading });
 }
 
 function listScore(word: Headword): number {

@@ -7,12 +7,15 @@ const MOST_RELATED = 12;
 
 /** The words that each entry refers to, then those that refer to it. `words` come common first. */
 export function findRelated(words: readonly RankedWord[]): Map<RankedWord, RankedWord[]> {
-  const byForm = indexByForm(words);
+  const referencesOf = (word: RankedWord): string[] =>
+    word.senses.flatMap(sense => sense.seeAlso).map(reference => reference.replace(/・\d+$/, ''));
+  const referring = words.filter(word => word.senses.some(sense => sense.seeAlso.length > 0));
+  const forms = referring.flatMap(referencesOf).flatMap(each => [each, each.split('・')[0]]);
+  const byForm = indexByForm(words, new Set(forms));
 
   function target(reference: string, from: RankedWord): RankedWord | undefined {
-    const withoutSense = reference.replace(/・\d+$/, '');
     // The dot also stands inside words, as in ア・ラ・カルト.
-    const [form, reading] = byForm.has(withoutSense) ? [withoutSense] : withoutSense.split('・');
+    const [form, reading] = byForm.has(reference) ? [reference] : reference.split('・');
     const candidates = (byForm.get(form) ?? []).filter(
       word => word !== from && (!reading || word.readings.some(({ text }) => text === reading)),
     );
@@ -20,12 +23,7 @@ export function findRelated(words: readonly RankedWord[]): Map<RankedWord, Ranke
   }
 
   const references = new Map(
-    words
-      .filter(word => word.senses.some(sense => sense.seeAlso.length > 0))
-      .map(word => [
-        word,
-        word.senses.flatMap(sense => sense.seeAlso).flatMap(each => target(each, word) ?? []),
-      ]),
+    referring.map(word => [word, referencesOf(word).flatMap(each => target(each, word) ?? [])]),
   );
   // A rare word points to a common one to explain itself, which says little about the common one.
   const referringTo = indexBy(references.keys(), word =>
