@@ -17,7 +17,7 @@ import { LaunchFailed } from './screens/launch/LaunchFailed';
 import { openStore } from './store/store';
 
 // By default each answer waits for a timer, which costs a frame for each read of the dictionary.
-notifyManager.setScheduler(queueMicrotask);
+notifyManager.setScheduler(notify => Promise.resolve().then(notify));
 
 export function App({ services }: { services: Services }): ReactNode {
   return (
