@@ -7,7 +7,7 @@ const RARE_COST = 70;
 /** These add one kana or none, so many words look like them by chance: お父さん is not 落とさん. */
 const SHORT_ENDING_COSTS: Record<string, number | undefined> = {
   stem: 15,
-  command: 30,
+  command: 40,
   'short causative': 45,
   'casual negative': 40,
   'literary negative': 20,

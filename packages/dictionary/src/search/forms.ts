@@ -9,14 +9,32 @@ import { TYPED_SHAPES } from '../words';
 export const EVERYDAY_COST = 70;
 export const COMMON_COST = 104;
 
+/** Most text is this plain already, and normalising is slow. */
+const ONLY_KANA_AND_KANJI = /^[ぁ-ゖァ-ヺー一-鿿々、。]*$/;
+
 const TWO_SHAPED_KANJI = new RegExp(Object.keys(TYPED_SHAPES).join('|'), 'g');
+
+/** Pasted text carries these unseen: zero-width spaces, soft hyphens, selectors of a kanji's shape. */
+const INVISIBLE = /[\u00ad\u200b-\u200f\u2060\ufeff]|[\ufe00-\ufe0f]|[\u{e0100}-\u{e01ef}]/gu;
+
+/** NFKC turns a voicing mark that was typed by itself, as in か゛, into a space and the mark. */
+const LOOSE_VOICING_MARK = / ([\u3099\u309a])/g;
 
 /** One width, one letter case, and one shape for a kanji that has two. */
 export function plainText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(TWO_SHAPED_KANJI, kanji => TYPED_SHAPES[kanji] ?? kanji);
+  const oneShape = text.replace(TWO_SHAPED_KANJI, kanji => TYPED_SHAPES[kanji] ?? kanji);
+  if (ONLY_KANA_AND_KANJI.test(oneShape)) return oneShape;
+  return oneShape
+    .replace(INVISIBLE, '')
+    .normalize('NFKD')
+    .replace(LOOSE_VOICING_MARK, '$1')
+    .normalize('NFC')
+    .toLowerCase();
+}
+
+/** A dash after katakana is meant as its long vowel mark: コ−ヒ−. */
+export function withLongVowelMarks(text: string): string {
+  return text.replace(/([ァ-ヺ])[-‐-―−](?![-‐-―−\w])/g, '$1ー');
 }
 
 /** One key for ネコ, ﾈｺ and ねこ, and one for Ｔシャツ and tシャツ. */

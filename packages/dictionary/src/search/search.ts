@@ -3,7 +3,7 @@ import { findCharacters } from '../characters';
 import type { Database } from '../database';
 import { findKanjiByKeys } from './characterSearch';
 import { baseGlossTerms, englishWords, wholeGlossTerms } from './english';
-import { formKey } from './forms';
+import { formKey, plainText, withLongVowelMarks } from './forms';
 import { firstOfEach, resultsOf } from './hits';
 import { findJapanese } from './japaneseQuery';
 import { findLatin } from './latinQuery';
@@ -34,15 +34,25 @@ const NOTHING: SearchResults = {
 
 /** Answers kana, kanji, romaji, English or a whole sentence, in at most ten statements. */
 export async function search(db: Database, input: string): Promise<SearchResults> {
-  if ([...input.trim()].length > MAX_QUERY_LENGTH) return { ...NOTHING, tooLong: true };
-  const query = withoutOuterMarks(input.normalize('NFKC')).replace(HALF_TYPED_KANA, '$1');
+  if (isTooLong(input.trim())) return { ...NOTHING, tooLong: true };
+  const query = withoutOuterMarks(withLongVowelMarks(plainText(input))).replace(
+    HALF_TYPED_KANA,
+    '$1',
+  );
   if (!query) return NOTHING;
   return hasJapanese(query) ? searchJapanese(db, query, input) : searchLatin(db, query);
 }
 
-/** 「猫」, "cat" and 猫🐈 ask for what is inside. */
+/** A character is one or two code units, so a pasted book is refused without being counted. */
+function isTooLong(text: string): boolean {
+  return text.length > 2 * MAX_QUERY_LENGTH || [...text].length > MAX_QUERY_LENGTH;
+}
+
+/** 「猫」, "cat" and 猫🐈 ask for what is inside. The last hyphen of "su-pa-" is a letter. */
 function withoutOuterMarks(text: string): string {
-  return text.replace(/\s+/g, ' ').match(/[\p{L}\p{N}](.*[\p{L}\p{N}])?/u)?.[0] ?? '';
+  return (
+    text.replace(/\s+/g, ' ').match(/[\p{L}\p{N}](.*[\p{L}\p{N}])?((?<=[aiueo])-)?/u)?.[0] ?? ''
+  );
 }
 
 async function searchJapanese(db: Database, query: string, input: string): Promise<SearchResults> {

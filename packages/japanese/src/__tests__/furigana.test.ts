@@ -34,6 +34,7 @@ test.each([
   ['okurigana that the next reading starts with', '飼い犬', 'かいいぬ', '[飼 か]い[犬 いぬ]'],
   ['okurigana left unwritten', '受付', 'うけつけ', '[受 うけ][付 つけ]'],
   ['the repeat mark', '人々', 'ひとびと', '[人 ひと][々 びと]'],
+  ['a repeated kanji with no known reading', '各々', 'おのおの', '[各 おの][々 おの]'],
   ['the small ヶ of a counter', '一ヶ月', 'いっかげつ', '[一 いっ][ヶ か][月 げつ]'],
   ['a reading of two kanji together', '大人気ない', 'おとなげない', '[大人 おとな][気 げ]ない'],
   ['a Latin letter', 'Ｔシャツ', 'ティーシャツ', '[Ｔ ティー]シャツ'],

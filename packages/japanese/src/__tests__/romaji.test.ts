@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { toRomaji } from 'wanakana';
 import { kanaChart } from '../kana';
-import { readRomaji } from '../romaji';
+import { readRomaji, readRomajiSentence } from '../romaji';
 
 /** Every kana spelling that the romaji can stand for. */
 function spellings(romaji: string, { withGuesses = false } = {}) {
@@ -41,7 +41,7 @@ test.each([
   expect(readRomaji(romaji)?.kana).toBe(kana);
 });
 
-test.each(['cat', 'school', 'k', '42', '-', ''])('"%s" is not romaji', text => {
+test.each(['cat', 'cake', 'school', 'k', '42', '-', ''])('"%s" is not romaji', text => {
   expect(readRomaji(text)).toBeNull();
 });
 
@@ -61,6 +61,14 @@ test.each([
 ])('"%s" reaches %s only by a guess', (romaji, kana) => {
   expect(spellings(romaji)).not.toContain(kana);
   expect(spellings(romaji, { withGuesses: true })).toContain(kana);
+});
+
+test('a sentence spells its particles as Japanese does', () => {
+  expect(readRomajiSentence('ane wa eki e hon o kai ni iku.')).toBe('あねはえきへほんをかいにいく');
+});
+
+test('a sentence with an English word in it is not romaji', () => {
+  expect(readRomajiSentence('take me to school')).toBeNull();
 });
 
 test('the Hepburn for any kana reads back as those kana', () => {

@@ -29,31 +29,40 @@ const GRAMMAR_WORD_COST = 35;
 const GRAMMAR_WORD_SEARCH_COST = 60;
 const LATER_SENSE_COST = 8;
 /** What follows 勉強 or 静か is nearly a word, so 風で is かぜ and で, and not a form of ふう. */
-const NOUN_ENDING_COST = 18;
+const NOUN_ENDING_COST = 14;
 /** 今日は for こんにちは. */
 const UNUSUAL_KANJI_COST = 12;
 /** がい for 害. The shorter the reading, the more often it turns up by chance. */
 const SPELLED_OUT_COSTS = [0, 60, 35, 22];
+/** Often written in kana, though JMdict does not say so. */
+const OFTEN_IN_KANA = '言う 行く 来る 見る 取る 上げる 良い 時 方 所 物 訳 内 後'.split(' ');
 const RARE_IN_HIRAGANA_COST = 25;
 /** An expression such as ことになる loses to its words, which are what a learner looks up. */
 const EXPRESSION_COST_PER_CHARACTER = 25;
 
+/** For writing a word otherwise than people do. */
+function scriptCost({ written, text, word, senses, cost }: WordForm): number {
+  if (hasKanji(written)) return word.text === word.reading ? UNUSUAL_KANJI_COST : 0;
+  if (!isKana(written) || isKatakana(written)) return 0;
+  const isUsual =
+    !hasKanji(text) ||
+    OFTEN_IN_KANA.includes(text) ||
+    senses.some(({ tags }) => tags.includes('uk'));
+  return (
+    (isUsual ? 0 : SPELLED_OUT_COSTS[Math.min(written.length, SPELLED_OUT_COSTS.length - 1)]) +
+    (cost > COMMON_COST ? RARE_IN_HIRAGANA_COST : 0)
+  );
+}
+
 function sentenceCostOf(form: WordForm, sense: Sense, role: Role): number {
-  const { written, senses, word } = form;
-  let cost = form.cost + (sense === senses[0] ? 0 : LATER_SENSE_COST);
-  if (word.text === word.reading && hasKanji(written)) cost += UNUSUAL_KANJI_COST;
-  if (form.isSpelledOut) {
-    cost += SPELLED_OUT_COSTS[Math.min(written.length, SPELLED_OUT_COSTS.length - 1)];
-  }
-  if (form.cost > COMMON_COST && isKana(written) && !isKatakana(written)) {
-    cost += RARE_IN_HIRAGANA_COST;
-  }
-  const isLearntWhole =
-    role === 'opener' || role === 'exclamation' || word.plainEnglish !== undefined;
-  if (sense.partsOfSpeech.includes('exp') && !isLearntWhole) {
-    cost += EXPRESSION_COST_PER_CHARACTER * written.length;
-  }
-  return cost;
+  const isLearntWhole = role === 'opener' || role === 'exclamation' || form.word.plainEnglish;
+  const isSplittable = sense.partsOfSpeech.includes('exp') && !isLearntWhole;
+  return (
+    form.cost +
+    scriptCost(form) +
+    (sense === form.senses[0] ? 0 : LATER_SENSE_COST) +
+    (isSplittable ? EXPRESSION_COST_PER_CHARACTER * form.written.length : 0)
+  );
 }
 
 function usesAs(code: string, form: WordForm, sense: Sense): FormUse[] {
@@ -68,7 +77,7 @@ function usesAs(code: string, form: WordForm, sense: Sense): FormUse[] {
   const whole = { text: written, root: null, role, sense, cost, sentenceCost };
   const stem = isWordClass(code) && stemOf(written, code);
   // An empty stem is tried at every place in a sentence, which only する and its like are worth.
-  if (!stem || (!stem.text && cost > COMMON_COST)) return [whole];
+  if (!stem || (!stem.text && !word.common)) return [whole];
   if (stem.text === written) {
     return [whole, { ...whole, root: stem.root, sentenceCost: sentenceCost + NOUN_ENDING_COST }];
   }

@@ -31,7 +31,7 @@ function toRow(form: WordForm, use: FormUse, variant: number): FormRow {
     root: use.root ? rootNumber(use.root) : 0,
     role: ROLES.indexOf(use.role),
     katakana: katakanaUse(use.text),
-    spelled_out: form.isSpelledOut,
+    spelled_out: form.written !== form.text,
     cost: use.cost,
     sentence_cost: use.sentenceCost,
   };

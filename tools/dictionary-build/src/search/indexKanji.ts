@@ -8,33 +8,52 @@ import type { Kanji } from '../sources/kanjidic';
 /** Several hundred kanji are read コウ. */
 const MAX_KANJI_PER_KEY = 24;
 
-/** Each list is in KANJIDIC's order, which has the main meaning or reading first. */
-function keyListsOf({ meanings, onReadings, kunReadings }: Kanji): string[][][] {
-  const readingKeys = (reading: string): string[] => {
-    const [stem, okurigana = ''] = toHiragana(reading).replace(/-/g, '').split('.');
-    return [stem + okurigana, stem];
-  };
+/** Keeps the very first kanji from leading with their last meaning. */
+const RANK_OFFSET = 500;
+/** A kanji counts as this many times rarer for a meaning or reading that is not its first. */
+const LATER_FACTOR = 2;
+/** And for a reading without its okurigana: き is 木 before it is the start of 決める. */
+const STEM_FACTOR = 3;
+
+type Key = [key: string, factor: number];
+
+function keysOfReading(reading: string): Key[] {
+  const [stem, okurigana = ''] = toHiragana(reading).replace(/-/g, '').split('.');
   return [
-    meanings.map(meaning => wholeGlossTerms(englishWords(meaning.replace(/\(.*?\)/g, '')))),
-    onReadings.map(readingKeys),
-    kunReadings.map(readingKeys),
+    [stem + okurigana, 1],
+    [stem, STEM_FACTOR],
   ];
+}
+
+function keysOfMeaning(meaning: string): Key[] {
+  return wholeGlossTerms(englishWords(meaning.replace(/\(.*?\)/g, ''))).map(term => [term, 1]);
+}
+
+/** KANJIDIC has the main meaning or reading first in each list. */
+function keysOf({ meanings, onReadings, kunReadings }: Kanji): Key[] {
+  const lists = [
+    meanings.map(keysOfMeaning),
+    onReadings.map(keysOfReading),
+    kunReadings.map(keysOfReading),
+  ];
+  return lists.flatMap(([first = [], ...later]) => [
+    ...first,
+    ...later.flat().map(([key, factor]): Key => [key, factor * LATER_FACTOR]),
+  ]);
 }
 
 /** `kanji` come with the most common first. */
 export function indexKanji(connection: Connection, kanji: readonly Kanji[]): void {
   const listings = kanji.flatMap((each, rank) =>
-    keyListsOf(each).flatMap(list =>
-      list.map((keys, place) => ({
-        literal: each.literal,
-        keys,
-        cost: (rank + 500) * (place > 0 ? 2 : 1),
-      })),
-    ),
+    keysOf(each).map(([key, factor]) => ({
+      literal: each.literal,
+      key,
+      cost: (rank + RANK_OFFSET) * factor,
+    })),
   );
   const byKey = indexBy(
     cheapestFirst(listings, ({ cost }) => cost),
-    ({ keys }) => keys,
+    ({ key }) => [key],
   );
   insertRows(
     connection,

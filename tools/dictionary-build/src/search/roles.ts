@@ -19,10 +19,11 @@ const ROLE_BY_PART_OF_SPEECH: [RegExp, Role][] = [
 
 /** JMdict calls all of these particles or expressions, which says nothing of where they stand. */
 const GRAMMAR_WORDS: Partial<Record<Role, string>> = {
-  particle: `は を に へ で も や こそ さえ すら でも ずつ として について にとって によって による
-    により において における に対して に対する に関して に関する`,
-  anywhere: `の が と から まで より か など だけ しか ばかり くらい ぐらい ほど のみ って とか
-    なんて なら という`,
+  particle: `を に へ で や こそ さえ すら でも ずつ として について にとって によって により
+    において に対して に関して`,
+  anywhere: `は も の が と から まで より か など だけ しか ばかり くらい ぐらい ほど のみ って とか
+    なんて なら`,
+  beforeNoun: 'という による における に対する に関する',
   afterClause: 'けど けれど けれども ので のに し ものの なので なのに',
   closer: 'よ ね わ ぞ ぜ な なあ かな かい かも かしら っけ',
   copula: `だ です である でしょう だろう らしい みたい べき かもしれない かもしれません

@@ -1,6 +1,5 @@
 /** The ways that a word can be written, each with what a result shows for it. */
 import { isSearchOnly } from '@fudemichi/dictionary';
-import { hasKanji, isKana, isKatakana } from '@fudemichi/japanese';
 import type { Form, Reading, Sense } from '../sources/jmdict';
 import { belongsTo, readingOf } from '../words/headwords';
 import type { RankedWord } from '../words/ranking';
@@ -16,8 +15,6 @@ export interface WordForm {
   /** The senses that the word has when it is spelt and read so. */
   senses: Sense[];
   cost: number;
-  /** It is the reading of a word that people write with kanji. */
-  isSpelledOut: boolean;
 }
 
 function spellingFor(word: RankedWord, reading: Reading): string {
@@ -45,13 +42,7 @@ export function formsOf(word: RankedWord): WordForm[] {
   const toForm = (form: Form, ...pair: [string, string]): WordForm => {
     const [text, reading] = isSearchOnly(form.tags) ? [word.text, word.reading] : pair;
     const senses = sensesFor(word, text, reading);
-    const isSpelledOut =
-      isKana(form.text) &&
-      !isKatakana(form.text) &&
-      hasKanji(text) &&
-      !senses.some(({ tags }) => tags.includes('uk'));
-    const cost = formCost(word, form);
-    return { word, written: form.text, text, reading, senses, cost, isSpelledOut };
+    return { word, written: form.text, text, reading, senses, cost: formCost(word, form) };
   };
   return [
     ...word.spellings.map(form => toForm(form, form.text, readingOf(word, form.text))),

@@ -8,11 +8,12 @@ export type Candidate = [
   root: number,
   role: number,
   katakana: number,
+  spelledOut: number,
   cost: number,
 ];
 
 /** Longer entries are titles and proverbs, which a learner wants taken apart. */
-const MAX_WORD_LENGTH = 14;
+const MAX_WORD_LENGTH = 12;
 
 // Each answer is a single JSON value, since handing over thousands of rows costs more than finding them.
 
@@ -24,7 +25,9 @@ const KEYS_JUST_BEFORE = `
 
 const CANDIDATES = `
   SELECT json_group_array((
-    SELECT json_group_array(json_array(word, variant, sense, form.root, role, katakana, sentence_cost))
+    SELECT json_group_array(
+      json_array(word, variant, sense, form.root, role, katakana, spelled_out, sentence_cost)
+    )
     FROM word_forms AS form WHERE form.key = asked.value AND sentence_cost IS NOT NULL
   ) ORDER BY asked.key) AS answers
   FROM json_each(?) AS asked`;

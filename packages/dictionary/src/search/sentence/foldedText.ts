@@ -1,5 +1,5 @@
-import { toHiragana } from '@fudemichi/japanese';
-import { plainText } from '../forms';
+import { hasKanji, toHiragana } from '@fudemichi/japanese';
+import { plainText, withLongVowelMarks } from '../forms';
 
 /** A text made ready for look-up, with the way back to what was typed. */
 export interface FoldedText {
@@ -9,6 +9,7 @@ export interface FoldedText {
   key: string;
   /** For each index of `text`, and for its end, the code point of the input that it came from. */
   offsets: number[];
+  usesKanji: boolean;
 }
 
 export function foldText(input: string): FoldedText {
@@ -16,11 +17,12 @@ export function foldText(input: string): FoldedText {
   let offset = 0;
   const offsets: number[] = [];
   // A voicing mark folds together with its kana: ｶﾞ is two code points and ガ is one.
-  for (const [cluster, , mark] of input.matchAll(/([^])([ﾞﾟ\u3099\u309a]?)/gu)) {
+  for (const [cluster, , mark] of input.matchAll(/([^])([ﾞﾟ\u3099-\u309c]?)/gu)) {
     text += plainText(cluster);
     while (offsets.length < text.length) offsets.push(offset);
     offset += 1 + mark.length;
   }
   offsets.push(offset);
-  return { text, key: toHiragana(text), offsets };
+  text = withLongVowelMarks(text);
+  return { text, key: toHiragana(text), offsets, usesKanji: hasKanji(text) };
 }

@@ -19,13 +19,16 @@ export interface Piece {
 /** By `katakanaUse`: てれび for テレビ is rare, ネコ for ねこ is common, and でジュール is chance. */
 const OTHER_KANA_COSTS = [70, 35, 200];
 
+/** Whoever writes with kanji would have written 隣, so their となり is と and なる. */
+const AMONG_KANJI_COST = 25;
+
 /** What these make often has an entry of its own, which says more: 大きさ, 分かりやすい, 思える. */
 const WORD_MAKING_COSTS: Record<string, number | undefined> = {
   adverb: 10,
-  potential: 40,
+  potential: 70,
   noun: 65,
-  'easy to': 55,
-  'hard to': 55,
+  'easy to': 70,
+  'hard to': 70,
   'shows signs of': 45,
 };
 
@@ -62,7 +65,7 @@ function unknownPiece(text: string, start: number): Piece {
 }
 
 export function piecesAt(
-  { text, key }: FoldedText,
+  { text, key, usesKanji }: FoldedText,
   start: number,
   candidates: Map<string, Candidate[]>,
 ): Piece[] {
@@ -72,8 +75,9 @@ export function piecesAt(
     if (!found) break;
     const typedKatakana = katakanaUse(text.slice(start, end));
     for (const candidate of found) {
-      const [, , , root, role, katakana, wordCost] = candidate;
+      const [, , , root, role, katakana, spelledOut, wordCost] = candidate;
       let cost = wordCost;
+      if (spelledOut && usesKanji) cost += AMONG_KANJI_COST;
       if (typedKatakana !== katakana) cost += OTHER_KANA_COSTS[typedKatakana];
 
       if (root === 0) {

@@ -18,11 +18,19 @@ export const ROLES = [
   'closer', // よ, ね
   'copula',
   'exclamation', // はい, こんにちは
+  'beforeNoun', // という, に関する
 ] as const;
 
 export type Role = (typeof ROLES)[number];
 
-export const GRAMMAR_ROLES: Role[] = ['particle', 'anywhere', 'afterClause', 'closer', 'copula'];
+export const GRAMMAR_ROLES: Role[] = [
+  'particle',
+  'anywhere',
+  'afterClause',
+  'closer',
+  'copula',
+  'beforeNoun',
+];
 
 /** What the text so far ends with. */
 export const TAILS = [
@@ -43,17 +51,17 @@ export type Tail = (typeof TAILS)[number];
 /** The cost of each role, and last of a break, after each tail. */
 // prettier-ignore
 const JOIN_COSTS: Record<Tail, number[]> = {
-  //         noun verb  adj  adv pren open  num  ctr  pre  suf  prt  any  aft clos  cop  exc break
-  break:    [   0,  10,   5,   0,   0,   0,   0,  60,  10,  60,  25,  25,  50,  60,  30,   0,   0],
-  noun:     [  15,  25,  25,  25,  25,  60,  15,  45,  30, -10,   0,   0,  70,  35,   0,  30,   5],
-  number:   [  30,  30,  30,  30,  30,  60,   0, -25,  40, -20,   5,   5,  70,  40,   5,  60,   5],
-  prefix:   [  10,  25,  35,  60,  80,  80,   0,  80,  60,  80,  90,  90,  90,  90,  90,  80,  70],
-  prenoun:  [   0,  30,  10,  20,  20,  60,   0,  50,  10,  50,  60,  10,  10,  60,  50,  60,  30],
-  clause:   [   0,  35,  25,  25,  20,  50,  10,  60,  15,  40,  25,   0,   0,   5,  10,  45,   0],
-  stem:     [  35,  32,  30,  45,  45,  70,  45,  70,  45,   0,  20,  30,  60,  55,  25,  45,  10],
-  link:     [   5,   0,   0,   5,   5,  45,   5,  60,  15,  60,  20,  10,  50,  20,  20,   5,   0],
-  particle: [   0,   0,   0,   0,   0,  45,   0,  60,  10,  60,  30,  15,  50,  35,  20,  25,   5],
-  closer:   [  45,  45,  45,  45,  45,  45,  45,  80,  55,  80,  50,  20,  60,   5,  50,  30,   0],
+  //         noun verb  adj  adv pren open  num  ctr  pre  suf  prt  any  aft clos  cop  exc  bef break
+  break:    [   0,  10,   5,   0,   0,   0,   0,  60,  10,  60,  25,  25,  50,  60,  30,   0,  25,   0],
+  noun:     [  15,  25,  25,  25,  25,  60,  15,  45,  30, -10,   0,   0,  70,  35,   0,  30,   0,   5],
+  number:   [  30,  30,  30,  30,  30,  60,   0, -25,  40, -20,   5,   5,  70,  40,   5,  60,   5,   5],
+  prefix:   [  10,  25,  35,  60,  80,  80,   0,  80,  60,  80,  90,  90,  90,  90,  90,  80,  90,  70],
+  prenoun:  [   0,  30,  10,  20,  20,  60,   0,  50,  10,  50,  80,  20,  20,  80,  90,  60,  90,  90],
+  clause:   [   0,  35,  25,  25,  20,  50,  10,  60,  15,  40,  25,   0,   0,   5,  10,  45,   0,   0],
+  stem:     [  35,  32,  30,  45,  45,  70,  45,  70,  45,   0,  20,  30,  60,  55,  25,  45,  40,   0],
+  link:     [   5,   0,   0,   5,   5,  45,   5,  60,  15,  60,  20,  10,  50,  20,  20,   5,  20,   0],
+  particle: [   0,   0,   0,   0,   0,  45,   0,  60,  10,  60,  30,  15,  50,  35,  15,  25,  15,   5],
+  closer:   [  45,  45,  45,  45,  45,  45,  45,  80,  55,  80,  50,  20,  60,   5,  50,  30,  10,   0],
 };
 
 export const BREAK = ROLES.length;
@@ -78,6 +86,7 @@ const TAIL_OF_ROLE: Record<Role, Tail> = {
   closer: 'closer',
   copula: 'clause',
   exclamation: 'closer',
+  beforeNoun: 'prenoun',
 };
 
 const TAIL_OF_ENDING: Record<string, Tail | undefined> = {
