@@ -1,4 +1,5 @@
 import { type ChildProcess, spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
@@ -8,6 +9,18 @@ const PRODUCTION_ENTRY = join(__dirname, '../src/main.ts');
 export interface ServerProcess {
   url: string;
   process: ChildProcess;
+}
+
+/** The least that a server needs, on a free local port. */
+export function localEnvironment(databaseUrl: string, smtpUrl: string): Record<string, string> {
+  return {
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: smtpUrl,
+    MAIL_FROM: 'Fudemichi <sign-in@example.com>',
+    SECRET_KEY: randomBytes(32).toString('base64'),
+    HOST: '127.0.0.1',
+    PORT: '0',
+  };
 }
 
 /** Runs the production entry with only these settings. Rejects with its words if it gives up. */

@@ -8,6 +8,7 @@ import { startServer } from '../src/server';
 import { readSettings } from '../src/settings';
 import { type MailCatcher, startMailCatcher } from './mailCatcher';
 import { createTestDatabase } from './postgres';
+import { localEnvironment } from './serverProcess';
 
 export interface TestUser {
   email: string;
@@ -71,15 +72,7 @@ export async function startTestServer({
 }: TestServerOptions = {}): Promise<TestServer> {
   const database = await createTestDatabase();
   const mail = await startMailCatcher();
-  const environment = {
-    DATABASE_URL: database.url,
-    SMTP_URL: mail.url,
-    MAIL_FROM: 'Fudemichi <sign-in@example.com>',
-    SECRET_KEY: randomBytes(32).toString('base64'),
-    HOST: '127.0.0.1',
-    PORT: '0',
-    ...settings,
-  };
+  const environment = { ...localEnvironment(database.url, mail.url), ...settings };
   const logLines: string[] = [];
   const log = createLog('info', { write: line => logLines.push(line) });
   let timePassed = 0;
