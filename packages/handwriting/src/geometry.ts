@@ -79,7 +79,7 @@ export function resample(stroke: Stroke, count: number): Stroke {
   return points;
 }
 
-export function distanceToSegment(point: Point, from: Point, to: Point): number {
+function distanceToSegment(point: Point, from: Point, to: Point): number {
   const dx = to[0] - from[0];
   const dy = to[1] - from[1];
   const along = (point[0] - from[0]) * dx + (point[1] - from[1]) * dy;

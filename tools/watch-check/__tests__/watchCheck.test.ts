@@ -7,7 +7,8 @@ const node = (script: string): Command => [process.execPath, '-e', script];
 const VECTORS = [{ literal: '一', command: 'reveal', state: 'shown' }];
 
 test('the vectors draw out every hint that a kanji can get', () => {
-  const hints = new Set(generateVectors().map(({ state }) => state.split('|')[2]));
+  const vectors = generateVectors({ oneKanjiIn: 120 });
+  const hints = new Set(vectors.map(({ state }) => state.split('|')[2]));
   expect(Object.values(HINTS).filter(hint => !hints.has(hint))).toEqual([HINTS.printedShape]);
 });
 

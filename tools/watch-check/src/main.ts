@@ -8,7 +8,7 @@ import { PORTS } from './ports';
 import { generateVectors } from './vectors';
 
 const named = process.argv.slice(2);
-const vectors = generateVectors();
+const vectors = generateVectors({ oneKanjiIn: 12 });
 
 for (const name of named.length > 0 ? named : Object.keys(PORTS)) {
   try {

@@ -18,7 +18,6 @@ import * as hand from '../../../packages/handwriting/test/hand';
 import { commonMistakes, furtherMistakes } from '../../../packages/handwriting/test/mistakes';
 import { LITERALS, modelFor } from '../../../packages/handwriting/test/models';
 
-const ONE_KANJI_IN = 12;
 const CHANCE_OF_SHOW_ME = 0.1;
 
 /** A line for a port's runner to read, and the line that it must print in answer. */
@@ -80,8 +79,8 @@ function vectorsFor(literal: string): Vector[] {
   return vectors;
 }
 
-export function generateVectors(): Vector[] {
+export function generateVectors({ oneKanjiIn }: { oneKanjiIn: number }): Vector[] {
   return LITERALS.filter(literal => /\p{Script=Han}/u.test(literal))
-    .filter((_, i) => i % ONE_KANJI_IN === 0)
+    .filter((_, i) => i % oneKanjiIn === 0)
     .flatMap(vectorsFor);
 }

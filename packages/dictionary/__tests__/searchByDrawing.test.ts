@@ -1,11 +1,15 @@
-import { recognise, sketchOf, type Stroke } from '..';
-import { line, strokesOf } from '../../test/canvas';
-import { reversed, scaled } from '../../test/hand';
-import { LITERALS, modelFor } from '../../test/models';
-import { TOMOE } from '../../test/tomoe';
+import { recognise, type Sketch, type Stroke } from '@fudemichi/handwriting';
+import { openDictionary } from '@fudemichi/sqlite/node';
+import { line, strokesOf } from '../../handwriting/test/canvas';
+import { reversed, scaled } from '../../handwriting/test/hand';
+import { TOMOE } from '../../handwriting/test/tomoe';
+import { drawingIndex } from '../src';
 
-const COMMONEST = [...Object.keys(TOMOE), ...'学語こ'];
-const index = [...new Set([...COMMONEST, ...LITERALS])].map(literal => sketchOf(modelFor(literal)));
+let index: Sketch[];
+
+beforeAll(async () => {
+  index = await drawingIndex(await openDictionary());
+});
 
 const topFive = (ink: readonly Stroke[]) => recognise(index, ink).slice(0, 5);
 
