@@ -1,12 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { oneAtATime } from '../lib/turnTaking';
-import { useSetting } from './useAppStore';
+import { renewReminder } from '../store/reminder';
+import { useAppDispatch, useSetting } from './useAppStore';
 import { useOnOpen } from './useOnOpen';
 import { useServices } from './useServices';
-import { useToast } from './useToast';
 
-const MESSAGE = { title: 'Fudemichi', body: 'A quiet moment to write, if you feel like it.' };
 const FIRST_TIME = '19:00';
 
 function usePermission(): UseQueryResult<boolean> {
@@ -20,22 +19,19 @@ function usePermission(): UseQueryResult<boolean> {
 
 /** Keeps the system's schedule in step with the setting, the permission and the time zone. */
 export function useReminderUpkeep(): void {
-  const { reminder } = useServices();
-  const toast = useToast();
+  const dispatch = useAppDispatch();
+  const { lifecycle } = useServices();
   const [time] = useSetting('reminder_time');
   const { data: allowed, refetch } = usePermission();
   // Scheduling takes several calls, and must not end after a cancel that was asked for later.
   const [inTurn] = useState(oneAtATime);
 
   useOnOpen(refetch);
-  useOnOpen(
-    useCallback(() => {
-      inTurn(async () => {
-        if (time === null) await reminder.cancel();
-        else if (allowed) await reminder.schedule(time, MESSAGE);
-      }).catch(() => toast('The reminder could not be changed. Try again in Settings.'));
-    }, [inTurn, reminder, toast, time, allowed]),
-  );
+  useEffect(() => {
+    const renew = (): void => void inTurn(() => dispatch(renewReminder()));
+    renew();
+    return lifecycle.onForeground(renew);
+  }, [dispatch, lifecycle, inTurn, time, allowed]);
 }
 
 interface ReminderSetting {
