@@ -2,7 +2,7 @@
 import { TOOL_NAMES, type DisconnectQuery } from '@fudemichi/protocol';
 import type { Tool } from '@fudemichi/study';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { reasonFor } from '../api/client';
 import { askForSync, disconnect, sendFile, sendToken } from '../api/connections';
@@ -10,7 +10,7 @@ import { useApi } from '../api/useApi';
 import { counted, roughly } from '../lib/wording';
 import { syncNow } from '../store/sync/sync';
 import { useAppDispatch } from './useAppStore';
-import { CONNECTIONS_KEY } from './useConnections';
+import { useAskAgain } from './useConnections';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 
@@ -18,12 +18,12 @@ type Change<Input> = UseMutationResult<unknown, Error, Input>;
 
 /** A change is pending until the screens can show its result. */
 function useChange<Input = void>(change: (input: Input) => Promise<unknown>): Change<Input> {
-  const queries = useQueryClient();
+  const askAgain = useAskAgain();
   const navigation = useNavigation();
   const toast = useToast();
   return useMutation({
     mutationFn: change,
-    onSuccess: () => queries.invalidateQueries({ queryKey: [CONNECTIONS_KEY] }),
+    onSuccess: askAgain,
     onError(error) {
       // A long upload goes on after the learner has left its screen.
       if (!navigation.isFocused()) toast(reasonFor(error));

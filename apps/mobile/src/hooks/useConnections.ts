@@ -3,6 +3,7 @@ import type { Tool } from '@fudemichi/study';
 import {
   skipToken,
   useQuery,
+  useQueryClient,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -17,7 +18,7 @@ import { useAppDispatch, useAppSelector } from './useAppStore';
 import { useOnline } from './useOnline';
 import { useOnOpen } from './useOnOpen';
 
-export const CONNECTIONS_KEY = 'connections';
+const CONNECTIONS_KEY = 'connections';
 
 const POLL_WHILE_SYNCING_MS = 1000;
 const POLL_WHILE_WAITING_MS = 20_000;
@@ -40,6 +41,15 @@ function useConnectionsQuery(
     gcTime: 0,
     ...options,
   });
+}
+
+/** For after a change. A first fetch still under way would be reused, and it predates the change. */
+export function useAskAgain(): () => Promise<void> {
+  const queries = useQueryClient();
+  return useCallback(async () => {
+    await queries.cancelQueries({ queryKey: [CONNECTIONS_KEY] });
+    await queries.invalidateQueries({ queryKey: [CONNECTIONS_KEY] });
+  }, [queries]);
 }
 
 /** The last known connections, one for each tool. Null when none are known. */
@@ -81,7 +91,8 @@ export function useToolSyncs({ paused }: { paused: boolean }): void {
   const api = useApi();
   const account = useAccount();
   const online = useOnline();
-  const { refetch } = useConnectionsQuery({
+  const askAgain = useAskAgain();
+  useConnectionsQuery({
     refetchInterval: ({ state }) => !paused && pollInterval(state.data),
   });
 
@@ -90,7 +101,7 @@ export function useToolSyncs({ paused }: { paused: boolean }): void {
       if (!account || !online || paused) return;
       // If this fails, so does the query, which the screens show.
       await askEachForSync(api).catch(() => {});
-      await refetch();
-    }, [api, account, online, paused, refetch]),
+      await askAgain();
+    }, [api, account, online, paused, askAgain]),
   );
 }

@@ -19,7 +19,7 @@ function ToolRow({ connection, now }: { connection: Connection; now: number }): 
     state === 'disconnected'
       ? { detail: summary, aside: caution && <Tag label="Experimental" /> }
       : {
-          detail: needs_reconnect ? 'Reconnect with a new token' : lastSyncInWords(connection, now),
+          detail: needs_reconnect ? 'Reconnect to sync' : lastSyncInWords(connection, now),
           aside: <StateTag connection={connection} />,
         };
   return (
