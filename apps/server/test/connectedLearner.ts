@@ -1,7 +1,8 @@
 import { type Connection, FIRST_CURSOR } from '@fudemichi/protocol';
 import type { Exposure, Tool } from '@fudemichi/study';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { TestServer } from './testServer';
+import { startFakeProviders, stopFakeProviders } from './fakeProviders';
+import { startTestServer, type TestServer } from './testServer';
 
 const PATIENCE_MS = 30_000;
 
@@ -11,6 +12,13 @@ export async function until(isTrue: () => boolean | Promise<boolean>): Promise<v
     if (Date.now() > deadline) throw new Error(`This never came true: ${isTrue}`);
     await sleep(20);
   }
+}
+
+/** The test server with the fake study tools behind it. */
+export async function startServerWithFakes() {
+  const fakes = await startFakeProviders();
+  const server = await startTestServer({ providers: fakes });
+  return { ...server, fakes, stop: () => Promise.all([server.stop(), stopFakeProviders(fakes)]) };
 }
 
 /** A new account, with what a learner does to connections. */

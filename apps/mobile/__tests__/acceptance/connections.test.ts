@@ -1,19 +1,15 @@
 import { MAX_UPLOAD_BYTES } from '@fudemichi/protocol';
 import { HOUR_MS } from '@fudemichi/study';
 import { screen, waitFor } from '@testing-library/react-native';
-import { newLearner } from '../../../server/test/connectedLearner';
-import { startFakeProviders, stopFakeProviders } from '../../../server/test/fakeProviders';
+import { newLearner, startServerWithFakes } from '../../../server/test/connectedLearner';
 import { choose, launch, openTab, press, returnToApp, type } from '../../test/app';
 import { freshDevice, storedOn } from '../../test/device';
-import { signedInDevice, startTestServer } from '../../test/server';
+import { signedInDevice } from '../../test/server';
 
-let fakes, server, learner, device;
+let server, learner, device;
 
-beforeAll(async () => {
-  fakes = await startFakeProviders();
-  server = await startTestServer({ providers: fakes });
-});
-afterAll(() => Promise.all([server.stop(), stopFakeProviders(fakes)]));
+beforeAll(async () => (server = await startServerWithFakes()));
+afterAll(() => server.stop());
 beforeEach(async () => {
   learner = await newLearner(server);
   device = await signedInDevice(server, learner);
@@ -21,7 +17,7 @@ beforeEach(async () => {
 });
 
 const atWanikani = (options = {}) =>
-  fakes.wanikani.open({ items: [{ characters: '持' }] }, options);
+  server.fakes.wanikani.open({ items: [{ characters: '持' }] }, options);
 const findButton = name => screen.findByRole('button', { name });
 
 async function openExposedWithWanikani() {

@@ -7,7 +7,6 @@ import { servePreview } from './servePreview';
 export const test = base.extend({
   providers: [
     // Playwright reads a fixture's needs from this pattern, and this one has none.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const providers = await startFakeProviders();
       await provide(providers);

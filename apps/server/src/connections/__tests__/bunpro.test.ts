@@ -57,6 +57,12 @@ test('a row of an unfamiliar shape is skipped and counted', async () => {
   expect(report).toMatchObject({ studied: [{ text: '食べ物' }], unfamiliar: 1 });
 });
 
+test('an answer of an unfamiliar shape does not stop the sync', async () => {
+  const lastAnswer = { time: NOW, right: 'partly' };
+  const { studied } = await learnerWith([{ ...food, lastAnswer }]).sync();
+  expect(studied).toMatchObject([{ status: 'learning' }]);
+});
+
 test('every page is read', async () => {
   const { studied } = await learnerWith(
     Array.from({ length: 50 }, (_, id) => ({ ...food, id })),

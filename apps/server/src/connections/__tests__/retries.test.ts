@@ -1,24 +1,17 @@
-import { newLearner, until } from '../../../test/connectedLearner';
-import { startFakeProviders, stopFakeProviders } from '../../../test/fakeProviders';
+import { newLearner, startServerWithFakes, until } from '../../../test/connectedLearner';
 import { endWait, queuedSync } from '../../../test/queuedSyncs';
-import { startTestServer } from '../../../test/testServer';
 import { createLog } from '../../log';
 import { startServer } from '../../server';
 import { readSettings } from '../../settings';
 
-let fakes, server, learner;
+let server, learner;
 
-beforeAll(async () => {
-  fakes = await startFakeProviders();
-  server = await startTestServer({ providers: fakes });
-});
-afterAll(() => Promise.all([server.stop(), stopFakeProviders(fakes)]));
-beforeEach(async () => {
-  learner = await newLearner(server);
-});
+beforeAll(async () => (server = await startServerWithFakes()));
+afterAll(() => server.stop());
+beforeEach(async () => (learner = await newLearner(server)));
 
 const atWanikani = (options = {}) =>
-  fakes.wanikani.open({ items: [{ characters: '行' }] }, options);
+  server.fakes.wanikani.open({ items: [{ characters: '行' }] }, options);
 const queued = () => queuedSync(server.db, learner.accountId);
 
 /** Runs the waiting job now. Gives the minutes that it would have waited. */
@@ -33,7 +26,7 @@ async function retryNow(tool) {
 
 function startSecondServer() {
   return startServer(readSettings(server.environment), {
-    providers: fakes,
+    providers: server.fakes,
     log: createLog('silent'),
   });
 }
@@ -85,7 +78,7 @@ test('a spent renshuu allowance keeps what was read, and waits a day', async () 
 
   const connection = await learner.connect(
     'renshuu',
-    fakes.renshuu.open({ terms, allowance: 4 }).token,
+    server.fakes.renshuu.open({ terms, allowance: 4 }).token,
   );
 
   expect(connection).toMatchObject({ item_count: 1, notice: expect.stringContaining('tomorrow') });
@@ -131,7 +124,7 @@ test('a sync that a new token overtook is thrown away', async () => {
   const slow = atWanikani({ delayMs: 100 });
   await learner.send('POST', '/connections/wanikani', { token: slow.token });
   await until(() => slow.calls.length > 1);
-  const slower = fakes.wanikani.open({ items: [{ characters: '猫' }] }, { delayMs: 150 });
+  const slower = server.fakes.wanikani.open({ items: [{ characters: '猫' }] }, { delayMs: 150 });
 
   await learner.connect('wanikani', slower.token);
 

@@ -1,21 +1,14 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, timestamp } from '@fudemichi/study';
-import { newLearner } from '../../../test/connectedLearner';
-import { startFakeProviders, stopFakeProviders } from '../../../test/fakeProviders';
-import { startTestServer } from '../../../test/testServer';
+import { newLearner, startServerWithFakes } from '../../../test/connectedLearner';
 
-let fakes, server, learner;
+let server, learner;
 
-beforeAll(async () => {
-  fakes = await startFakeProviders();
-  server = await startTestServer({ providers: fakes });
-});
-afterAll(() => Promise.all([server.stop(), stopFakeProviders(fakes)]));
-beforeEach(async () => {
-  learner = await newLearner(server);
-});
+beforeAll(async () => (server = await startServerWithFakes()));
+afterAll(() => server.stop());
+beforeEach(async () => (learner = await newLearner(server)));
 
 async function connected(tool, data) {
-  const account = fakes[tool].open(data);
+  const account = server.fakes[tool].open(data);
   await learner.connect(tool, account.token);
   return account;
 }

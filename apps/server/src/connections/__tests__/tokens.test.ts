@@ -1,25 +1,19 @@
 import { connectionReplySchema } from '@fudemichi/protocol';
 import { DAY_MS } from '@fudemichi/study';
 import { sql } from 'kysely';
-import { newLearner } from '../../../test/connectedLearner';
-import { startFakeProviders, stopFakeProviders } from '../../../test/fakeProviders';
+import { newLearner, startServerWithFakes } from '../../../test/connectedLearner';
 import { isOnQueue, queuedSync } from '../../../test/queuedSyncs';
 import { aProgressRow } from '../../../test/rows';
 import { startTestServer } from '../../../test/testServer';
 
-let fakes, server, learner;
+let server, learner;
 
-beforeAll(async () => {
-  fakes = await startFakeProviders();
-  server = await startTestServer({ providers: fakes });
-});
-afterAll(() => Promise.all([server.stop(), stopFakeProviders(fakes)]));
-beforeEach(async () => {
-  learner = await newLearner(server);
-});
+beforeAll(async () => (server = await startServerWithFakes()));
+afterAll(() => server.stop());
+beforeEach(async () => (learner = await newLearner(server)));
 
 const atWanikani = (options = {}) =>
-  fakes.wanikani.open({ items: [{ characters: '行' }] }, options);
+  server.fakes.wanikani.open({ items: [{ characters: '行' }] }, options);
 
 const storedConnections = () =>
   server.db
@@ -39,7 +33,7 @@ describe('connecting', () => {
     ['jpdb', 'flashcards', [{ vid: 1, spelling: '猫', reading: 'ねこ', card_state: ['known'] }]],
     ['renshuu', 'other_tool', { terms: [{ type: 'vocab', text: '猫', reading: 'ねこ' }] }],
   ])('%s brings a word and its kanji from the source %s', async (tool, source, data) => {
-    const connection = await learner.connect(tool, fakes[tool].open(data).token);
+    const connection = await learner.connect(tool, server.fakes[tool].open(data).token);
 
     expect(connection).toMatchObject({ state: 'ok', item_count: 2, skipped_count: 0 });
     expect(await learner.exposures()).toMatchObject([
@@ -90,8 +84,11 @@ describe('connecting', () => {
   });
 
   test('a tool that is switched off is never called', async () => {
-    const other = await startTestServer({ providers: fakes, settings: { TOOLS_OFF: 'bunpro' } });
-    const { token, calls } = fakes.bunpro.open([]);
+    const other = await startTestServer({
+      providers: server.fakes,
+      settings: { TOOLS_OFF: 'bunpro' },
+    });
+    const { token, calls } = server.fakes.bunpro.open([]);
 
     const reply = await (await other.signIn()).send('POST', '/connections/bunpro', { token });
     await other.stop();
