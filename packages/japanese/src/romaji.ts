@@ -81,9 +81,15 @@ function choicesAt(morae: string[], index: number, hasLongMarks: boolean): MoraC
   const [before, mora, after] = [morae[index - 1], morae[index], morae[index + 1]];
   const exact = mora in SAME_SOUND ? [mora, SAME_SOUND[mora]] : [mora];
   const guessed = mora in LOANWORD_SOUNDS ? [LOANWORD_SOUNDS[mora]] : [];
-  const startsAWord = !before && after;
-  if (mora in PARTICLES && !startsAWord) guessed.push(PARTICLES[mora]);
-  if (before && mora in WITHOUT_N) guessed.push((before === 'ん' ? '' : 'ん') + WITHOUT_N[mora]);
+  if (mora in PARTICLES) {
+    if (before) guessed.push(PARTICLES[mora]);
+    else if (!after) exact.push(PARTICLES[mora]);
+  }
+  if (mora in WITHOUT_N) {
+    // On a keyboard "nn" is just ん, so "tenninn" is てんいん.
+    if (before === 'ん') exact.push(WITHOUT_N[mora]);
+    else if (before) guessed.push(`ん${WITHOUT_N[mora]}`);
+  }
 
   const longVowels = lengthenersOf(before);
   if (longVowels.includes(mora)) {

@@ -5,7 +5,7 @@ export { splitSentence } from './sentence/splitSentence';
 
 // The build writes the search tables with these.
 export { englishWords, glossTerms, verbTerms, wholeGlossTerms } from './english';
-export { COMMON_COST, EVERYDAY_COST, formKey, katakanaUse, rootNumber } from './forms';
+export { COMMON_COST, formKey, katakanaUse, rootNumber } from './forms';
 export { MAX_INDEXED_SENSES, meaningRowId } from './meanings';
 export { phraseTerms } from './phraseSearch';
 export { ROLES, type Role } from './sentence/roles';

@@ -3,12 +3,13 @@ import { findCharacters } from '../characters';
 import type { Database } from '../database';
 import { findKanjiByKeys } from './characterSearch';
 import { baseGlossTerms, englishWords, wholeGlossTerms } from './english';
-import { formKey, plainText, withLongVowelMarks } from './forms';
+import { formKey } from './forms';
 import { firstOfEach, resultsOf } from './hits';
 import { findJapanese } from './japaneseQuery';
 import { findLatin } from './latinQuery';
 import { findPhrases } from './phraseSearch';
-import { MAX_QUERY_LENGTH, type SearchResults } from './results';
+import { isTooLong, queryIn } from './query';
+import type { SearchResults } from './results';
 import { readSentence } from './sentence/splitSentence';
 
 /** Longer input is split even when the dictionary has it whole, as it has proverbs. */
@@ -19,9 +20,6 @@ const MAX_WORD_LENGTH = 100;
 
 /** A pasted page has hundreds of kanji, and each comes with its strokes. */
 const MAX_CHARACTERS = 48;
-
-/** A Japanese keyboard shows ともd on the way to ともだち. */
-const HALF_TYPED_KANA = /([ぁ-ゖ])[b-df-hj-np-tv-z]{1,2}$/;
 
 const NOTHING: SearchResults = {
   tooLong: false,
@@ -34,32 +32,18 @@ const NOTHING: SearchResults = {
 
 /** Answers kana, kanji, romaji, English or a whole sentence, in at most ten statements. */
 export async function search(db: Database, input: string): Promise<SearchResults> {
-  if (isTooLong(input.trim())) return { ...NOTHING, tooLong: true };
-  const query = withoutOuterMarks(withLongVowelMarks(plainText(input))).replace(
-    HALF_TYPED_KANA,
-    '$1',
-  );
+  const typed = input.trim();
+  if (isTooLong(typed)) return { ...NOTHING, tooLong: true };
+  const query = queryIn(typed);
   if (!query) return NOTHING;
-  return hasJapanese(query) ? searchJapanese(db, query, input) : searchLatin(db, query);
+  return hasJapanese(query) ? searchJapanese(db, query, typed) : searchLatin(db, query);
 }
 
-/** A character is one or two code units, so a pasted book is refused without being counted. */
-function isTooLong(text: string): boolean {
-  return text.length > 2 * MAX_QUERY_LENGTH || [...text].length > MAX_QUERY_LENGTH;
-}
-
-/** 「猫」, "cat" and 猫🐈 ask for what is inside. The last hyphen of "su-pa-" is a letter. */
-function withoutOuterMarks(text: string): string {
-  return (
-    text.replace(/\s+/g, ' ').match(/[\p{L}\p{N}](.*[\p{L}\p{N}])?((?<=[aiueo])-)?/u)?.[0] ?? ''
-  );
-}
-
-async function searchJapanese(db: Database, query: string, input: string): Promise<SearchResults> {
+async function searchJapanese(db: Database, query: string, typed: string): Promise<SearchResults> {
   const start = [...query].slice(0, MAX_WORD_LENGTH).join('');
   const { hits, isOneWord } = await findJapanese(db, start);
   const sentence =
-    isOneWord && query.length <= MAX_UNSPLIT_LENGTH ? NOTHING : await readSentence(db, input);
+    isOneWord && query.length <= MAX_UNSPLIT_LENGTH ? NOTHING : await readSentence(db, typed);
 
   const kanji = isKana(query) ? await findKanjiByKeys(db, [formKey(start)]) : kanjiIn(query);
   const [characters, words, phrases] = await Promise.all([

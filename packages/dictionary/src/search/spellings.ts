@@ -2,7 +2,7 @@
 import { readEndings, type MoraChoices } from '@fudemichi/japanese';
 import type { Database } from '../database';
 import { costOfEndings, mayBeChance } from './endingCosts';
-import { endOfPrefix, rootNumbered } from './forms';
+import { COMMON_COST, endOfPrefix, rootNumbered } from './forms';
 import { MAX_HITS, type Hit } from './hits';
 
 export interface SpellingHit extends Hit {
@@ -28,6 +28,8 @@ interface FormRow extends Hit {
 
 /** However common いる is, いたい is first the everyday word 痛い. */
 const LOWEST_STEM_COST = 64;
+/** A common word of this many morae, such as はじめまして, is never another's form by chance. */
+const SET_PHRASE_LENGTH = 5;
 
 /** Spells the query mora by mora, and gives up on a choice as soon as no word starts that way. */
 const WALK = `
@@ -49,7 +51,7 @@ const WALK = `
   FROM walk CROSS JOIN word_forms ON key = spelled
   WHERE root > 0 OR length = ?2`;
 
-function toHits(row: FormRow, rest: string): SpellingHit[] {
+function toHits(row: FormRow, rest: string, lowestStemCost: number): SpellingHit[] {
   const hit = { ...row, isSpelledOut: row.spelled_out === 1, unlikely: false };
   if (row.root === 0) return [hit];
   return readEndings(rest, 0, rootNumbered(row.root))
@@ -57,7 +59,7 @@ function toHits(row: FormRow, rest: string): SpellingHit[] {
     .map(inflection => ({
       ...hit,
       endings: inflection.names,
-      cost: Math.max(row.cost, LOWEST_STEM_COST) + costOfEndings(inflection),
+      cost: Math.max(row.cost, lowestStemCost) + costOfEndings(inflection),
       unlikely: mayBeChance(inflection),
     }));
 }
@@ -70,7 +72,15 @@ export async function findSpelled(db: Database, morae: MoraChoices[]): Promise<S
   ]);
   const rows = await db.select<FormRow>(WALK, [JSON.stringify(choices), morae.length]);
   const typed = morae.map(({ exact }) => exact[0]);
-  return rows.flatMap(row => toHits(row, typed.slice(row.length).join('')));
+  const setPhrase = rows.find(
+    row =>
+      row.root === 0 &&
+      row.length >= SET_PHRASE_LENGTH &&
+      row.guesses === 0 &&
+      row.cost <= COMMON_COST,
+  );
+  const lowestStemCost = setPhrase?.cost ?? LOWEST_STEM_COST;
+  return rows.flatMap(row => toHits(row, typed.slice(row.length).join(''), lowestStemCost));
 }
 
 /** The most common words that start with what has been typed so far. */

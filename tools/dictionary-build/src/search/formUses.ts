@@ -11,7 +11,7 @@ import {
 } from '@fudemichi/japanese';
 import type { Sense } from '../sources/jmdict';
 import { grammarRoleOf, roleOf } from './roles';
-import type { WordForm } from './wordForms';
+import { isSpelledOut, type WordForm } from './wordForms';
 
 export interface FormUse {
   /** The whole form, or its stem when there is a root. */
@@ -24,7 +24,8 @@ export interface FormUse {
   sentenceCost: number | null;
 }
 
-const GRAMMAR_WORD_COST = 35;
+/** By length. A longer one is less sure: 目的としている has と and する, and no として. */
+const GRAMMAR_WORD_COSTS = [0, 35, 35, 45];
 /** JMdict's word lists leave out most particles. */
 const GRAMMAR_WORD_SEARCH_COST = 60;
 const LATER_SENSE_COST = 8;
@@ -33,35 +34,40 @@ const NOUN_ENDING_COST = 14;
 /** 今日は for こんにちは. */
 const UNUSUAL_KANJI_COST = 12;
 /** がい for 害. The shorter the reading, the more often it turns up by chance. */
-const SPELLED_OUT_COSTS = [0, 60, 35, 22];
-/** Often written in kana, though JMdict does not say so. */
-const OFTEN_IN_KANA = '言う 行く 来る 見る 取る 上げる 良い 時 方 所 物 訳 内 後'.split(' ');
+const SPELLED_OUT_COSTS = [0, 60, 35, 22, 12];
 const RARE_IN_HIRAGANA_COST = 25;
 /** An expression such as ことになる loses to its words, which are what a learner looks up. */
 const EXPRESSION_COST_PER_CHARACTER = 25;
 
+function byLength(costs: number[], text: string): number {
+  return costs[Math.min(text.length, costs.length - 1)];
+}
+
 /** For writing a word otherwise than people do. */
-function scriptCost({ written, text, word, senses, cost }: WordForm): number {
+function scriptCost(form: WordForm): number {
+  const { written, word, senses, cost } = form;
   if (hasKanji(written)) return word.text === word.reading ? UNUSUAL_KANJI_COST : 0;
   if (!isKana(written) || isKatakana(written)) return 0;
-  const isUsual =
-    !hasKanji(text) ||
-    OFTEN_IN_KANA.includes(text) ||
-    senses.some(({ tags }) => tags.includes('uk'));
+  const isUsual = !isSpelledOut(form) || senses.some(({ tags }) => tags.includes('uk'));
   return (
-    (isUsual ? 0 : SPELLED_OUT_COSTS[Math.min(written.length, SPELLED_OUT_COSTS.length - 1)]) +
+    (isUsual ? 0 : byLength(SPELLED_OUT_COSTS, written)) +
     (cost > COMMON_COST ? RARE_IN_HIRAGANA_COST : 0)
   );
 }
 
+/** ことになる is, and so is 早めに, which only adds に to a word. Greetings and everyday idioms are not. */
+function isBetterSplit({ word, written }: WordForm, sense: Sense, role: Role): boolean {
+  if (role === 'opener' || role === 'exclamation' || word.plainEnglish) return false;
+  if (sense.partsOfSpeech.includes('exp')) return true;
+  return role === 'adverb' && !word.common && hasKanji(written) && written.endsWith('に');
+}
+
 function sentenceCostOf(form: WordForm, sense: Sense, role: Role): number {
-  const isLearntWhole = role === 'opener' || role === 'exclamation' || form.word.plainEnglish;
-  const isSplittable = sense.partsOfSpeech.includes('exp') && !isLearntWhole;
   return (
     form.cost +
     scriptCost(form) +
     (sense === form.senses[0] ? 0 : LATER_SENSE_COST) +
-    (isSplittable ? EXPRESSION_COST_PER_CHARACTER * form.written.length : 0)
+    (isBetterSplit(form, sense, role) ? EXPRESSION_COST_PER_CHARACTER * form.written.length : 0)
   );
 }
 
@@ -73,7 +79,9 @@ function usesAs(code: string, form: WordForm, sense: Sense): FormUse[] {
   if (!role) return [];
 
   const cost = grammarRole ? Math.min(form.cost, GRAMMAR_WORD_SEARCH_COST) : form.cost;
-  const sentenceCost = grammarRole ? GRAMMAR_WORD_COST : sentenceCostOf(form, sense, role);
+  const sentenceCost = grammarRole
+    ? byLength(GRAMMAR_WORD_COSTS, written)
+    : sentenceCostOf(form, sense, role);
   const whole = { text: written, root: null, role, sense, cost, sentenceCost };
   const stem = isWordClass(code) && stemOf(written, code);
   // An empty stem is tried at every place in a sentence, which only する and its like are worth.

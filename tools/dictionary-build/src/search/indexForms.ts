@@ -5,7 +5,7 @@ import { insertRows } from '@fudemichi/sqlite/node';
 import type { RankedWord } from '../words/ranking';
 import { furiganaOf } from '../words/writeWords';
 import { usesOf, type FormUse } from './formUses';
-import { formsOf, type WordForm } from './wordForms';
+import { formsOf, isSpelledOut, type WordForm } from './wordForms';
 
 interface FormRow {
   key: string;
@@ -31,7 +31,7 @@ function toRow(form: WordForm, use: FormUse, variant: number): FormRow {
     root: use.root ? rootNumber(use.root) : 0,
     role: ROLES.indexOf(use.role),
     katakana: katakanaUse(use.text),
-    spelled_out: form.written !== form.text,
+    spelled_out: isSpelledOut(form),
     cost: use.cost,
     sentence_cost: use.sentenceCost,
   };

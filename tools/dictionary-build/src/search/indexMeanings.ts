@@ -21,21 +21,14 @@ const OPTIONAL_WORD = /\((\w+)\)/g;
 
 /** Well under that of any gloss, so that it leads for "ran" as it does for "run". */
 const PLAIN_ENGLISH_COST = 40;
+/** "To freeze" is 凍る before 凍結する. */
+const NOUN_AS_VERB_COST = 12;
 
 /** "(Train) station" is found by "station" and by "train station". */
 function wordingsOf(gloss: string): string[][] {
   if (!gloss.includes('(')) return [englishWords(gloss)];
   const wordings = new Set([gloss, gloss.replace(OPTIONAL_WORD, '$1')]);
   return [...wordings].map(wording => englishWords(wording.replace(ASIDE, ' ')));
-}
-
-function termsOf(gloss: string, { partsOfSpeech }: Sense): string {
-  const terms: string[] = [];
-  for (const words of wordingsOf(gloss)) {
-    terms.push(...glossTerms(words));
-    if (partsOfSpeech.includes('vs')) terms.push(...verbTerms(words));
-  }
-  return terms.join(' ');
 }
 
 /** The result for "month" shows that sense of 月, and not "moon". */
@@ -50,21 +43,26 @@ function senseWith(english: string[], senses: Sense[]): number {
 
 function rowsOf(word: RankedWord): MeaningRow[] {
   const rows: MeaningRow[] = [];
-  function add(cost: number, senseIndex: number, terms: string): void {
+  function add(cost: number, senseIndex: number, terms: string[]): void {
     const rowid = meaningRowId(cost, word.number, senseIndex);
-    const last = rows[rows.length - 1];
-    if (last?.rowid === rowid) last.terms += ` ${terms}`;
-    else rows.push({ rowid, terms });
+    const row = rows.find(each => each.rowid === rowid);
+    if (row) row.terms += ` ${terms.join(' ')}`;
+    else rows.push({ rowid, terms: terms.join(' ') });
   }
 
   const senses = word.senses.slice(0, MAX_INDEXED_SENSES);
   word.plainEnglish?.map(englishWords).forEach((english, place) => {
-    add(PLAIN_ENGLISH_COST + place, senseWith(english, senses), glossTerms(english).join(' '));
+    add(PLAIN_ENGLISH_COST + place, senseWith(english, senses), glossTerms(english));
   });
   senses.forEach((sense, senseIndex) => {
-    const cost = senseCost(word, senseIndex);
+    const costOfSense = senseCost(word, senseIndex);
     sense.glosses.forEach((gloss, place) => {
-      add(cost + glossCost(place), senseIndex, termsOf(gloss, sense));
+      const cost = costOfSense + glossCost(gloss, place);
+      const wordings = wordingsOf(gloss);
+      add(cost, senseIndex, wordings.flatMap(glossTerms));
+      if (sense.partsOfSpeech.includes('vs')) {
+        add(cost + NOUN_AS_VERB_COST, senseIndex, wordings.flatMap(verbTerms));
+      }
     });
   });
   return rows;

@@ -17,6 +17,16 @@ export interface WordForm {
   cost: number;
 }
 
+/** Often written in kana, though JMdict does not say so. */
+const OFTEN_IN_KANA = new Set(
+  '言う 行く 来る 見る 取る 上げる 良い 初めて 時 方 所 物 訳 内 後'.split(' '),
+);
+
+/** Whether it is the reading of a word that people write with kanji. */
+export function isSpelledOut({ written, text }: WordForm): boolean {
+  return written !== text && !OFTEN_IN_KANA.has(text);
+}
+
 function spellingFor(word: RankedWord, reading: Reading): string {
   if (word.text === word.reading) return reading.text;
   const spellings = word.spellings

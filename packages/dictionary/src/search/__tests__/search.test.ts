@@ -40,6 +40,7 @@ describe('kana and kanji', () => {
   test.each([
     ['いたい', '痛い'],
     ['大きさ', '大きさ'],
+    ['itadakimasu', 'いただきます'],
   ])('%s is the word %s before it is a form of another', async (query, text) => {
     expect(await firstFor(query)).toMatchObject({ word: { text }, conjugation: null });
   });
@@ -88,6 +89,7 @@ describe('romaji', () => {
     ['zu for づ', 'tsuzuku', '続く'],
     ['n before y', 'bonyari', 'ぼんやり'],
     ['mixed scripts', 'saboru', 'サボる'],
+    ['nn for ん', 'zenninn', '全員'],
     ['Kunrei', 'syasin', '写真'],
     ['macrons', 'Tōkyō', '東京'],
     ['long vowels left out', 'otosan', 'お父さん'],
