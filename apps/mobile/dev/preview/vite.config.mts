@@ -26,11 +26,7 @@ export default defineConfig({
     },
   },
   build: {
-    chunkSizeWarningLimit: 4000,
     reportCompressedSize: false,
-    rolldownOptions: {
-      input: [at('index.html'), at('app.html')],
-      checks: { bundlerTimings: false },
-    },
+    rolldownOptions: { input: [at('index.html'), at('app.html')] },
   },
 });

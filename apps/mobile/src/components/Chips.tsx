@@ -13,7 +13,7 @@ interface Props<Value> {
 /** A few short options in a line, of which one is chosen. */
 export function Chips<Value>({ label, options, chosen, onChoose }: Props<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
       {options.map(option => {
         const isChosen = option.value === chosen;
         return (
@@ -22,7 +22,7 @@ export function Chips<Value>({ label, options, chosen, onChoose }: Props<Value>)
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChoose(option.value)}
-            className={`min-h-target min-w-target grow items-center justify-center rounded-field border px-3 py-1 ${isChosen ? 'border-accent bg-accent-tint' : 'border-sunken bg-sunken'}`}
+            className={`min-h-target min-w-target grow items-center justify-center rounded-field border px-2 py-1 ${isChosen ? 'border-accent bg-accent-tint' : 'border-sunken bg-sunken'}`}
           >
             <Text type="action" tone={isChosen ? 'accent' : 'ink'}>
               {option.label}

@@ -17,9 +17,16 @@ function useScrollProps(): Pick<
   };
 }
 
+const FILL = { flexGrow: 1 };
+
 /** The body of a page. */
 export function Scroll({ children }: PropsWithChildren): ReactNode {
-  return <ScrollView {...useScrollProps()}>{children}</ScrollView>;
+  const { contentContainerStyle, ...props } = useScrollProps();
+  return (
+    <ScrollView contentContainerStyle={[contentContainerStyle, FILL]} {...props}>
+      {children}
+    </ScrollView>
+  );
 }
 
 /** Rows that are put above the first one should come into view, not push the list down. */

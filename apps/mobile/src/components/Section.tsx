@@ -15,7 +15,7 @@ export function Section({ title, aside, action, children }: Props): ReactNode {
   return (
     <View className="pt-2">
       <View className="min-h-target flex-row flex-wrap content-end items-end justify-between gap-x-3">
-        <Text role="heading" type="label" tone="soft-ink" className="shrink pb-2">
+        <Text role="heading" type="label" tone="soft-ink" className="shrink pb-2 pt-4">
           {title}
         </Text>
         {aside ? <View className="pb-2">{aside}</View> : null}

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
@@ -11,14 +11,13 @@ import { Text } from './Text';
 
 const SHOWN_MS = 6000;
 
-/** Above a tab bar and a row of buttons, so that it never covers either. */
-const CLEARANCE = sizes.row + sizes.button + space[8];
-
 export function Toast(): ReactNode {
   const news = useAppSelector(state => state.toast);
   const dispatch = useAppDispatch();
   const { margin } = useColumn();
   const { bottom } = useSafeAreaInsets();
+  // Above a tab bar and a row of buttons, which large text turns into two rows.
+  const clearance = sizes.row + (sizes.button + space[8]) * useWindowDimensions().fontScale;
   useAnnouncement(news?.message);
 
   useEffect(() => {
@@ -37,7 +36,7 @@ export function Toast(): ReactNode {
   return (
     <View
       className="absolute min-h-target flex-row items-center gap-3 rounded-button bg-ink px-4"
-      style={{ left: margin, right: margin, bottom: bottom + CLEARANCE }}
+      style={{ left: margin, right: margin, bottom: bottom + clearance }}
     >
       <Text role="alert" tone="page" className="flex-1 py-3">
         {news.message}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { Footer } from '../../components/Footer';
-import { EyeIcon, PlusIcon } from '../../components/icons';
+import { EyeIcon } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { Scroll } from '../../components/Scroll';
 import { TabPage } from '../../components/TabPage';
@@ -63,7 +63,6 @@ export function ExposedScreen(): ReactNode {
         <ButtonRow>
           <Button
             kind={isEmpty ? 'main' : 'plain'}
-            icon={PlusIcon}
             label="Add exposure"
             onPress={() => navigation.navigate('AddExposure')}
           />

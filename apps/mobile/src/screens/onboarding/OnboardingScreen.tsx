@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Glyph } from '../../components/drawing/Glyph';
-import { Footer } from '../../components/Footer';
 import { CheckIcon, LinkIcon } from '../../components/icons';
 import { Logo } from '../../components/Logo';
 import { Note } from '../../components/Note';
@@ -67,19 +66,19 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
             )}
           </View>
         </Section>
+        <View className="grow justify-end pt-6">
+          <ButtonRow>
+            {hasServer && !account && (
+              <Button
+                kind="plain"
+                label="Sign in to sync"
+                onPress={() => navigation.navigate('SignIn')}
+              />
+            )}
+            <Button kind="plain" label="Skip for now" onPress={finish} />
+          </ButtonRow>
+        </View>
       </Scroll>
-      <Footer>
-        <ButtonRow>
-          {hasServer && !account && (
-            <Button
-              kind="plain"
-              label="Sign in to sync"
-              onPress={() => navigation.navigate('SignIn')}
-            />
-          )}
-          <Button kind="plain" label="Skip for now" onPress={finish} />
-        </ButtonRow>
-      </Footer>
     </BarePage>
   );
 }

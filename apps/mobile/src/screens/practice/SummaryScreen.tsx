@@ -28,7 +28,9 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
       <Scroll>
         <View className="gap-1 pt-6">
           <Text role="heading" type="display">
-            {correct.length} of {outcomes.length} written well
+            {correct.length > 0
+              ? `${correct.length} of ${outcomes.length} written well`
+              : 'It comes with practice'}
           </Text>
           <Text type="prose" tone="soft-ink">
             Your writing is shown over the model.

@@ -49,26 +49,15 @@ function OutcomeRow({ strengthBefore, turn }: Outcome): ReactNode {
   const { itemId, item } = turn.exercise;
   const progress = useProgressOf()(itemId);
   const pictures = turn.written.map((written, index) => <InkOverModel key={index} {...written} />);
-  const change = (
-    <View className="items-end gap-1">
-      <Text type="small" tone="soft-ink">
-        {strengthBefore === null ? 'New' : percent(strengthBefore)} → 100%
-      </Text>
-      {progress && (
-        <Text type="small" tone="soft-ink">
-          fades in {roughly(millisUntilFading(progress))}
-        </Text>
-      )}
-    </View>
-  );
+  const before = strengthBefore === null ? 'New' : percent(strengthBefore);
+  const fades = progress ? ` · fades in ${roughly(millisUntilFading(progress))}` : '';
   return (
     <View>
       {item.kind !== 'char' && <View className="flex-row flex-wrap gap-1 pt-3">{pictures}</View>}
       <Row
         leading={item.kind === 'char' && pictures}
         title={meaningOf(item)}
-        detail={`Next: ${NEXT_TIME[levelOf(progress)]}`}
-        aside={change}
+        detail={`Next time: ${NEXT_TIME[levelOf(progress)]}`}
         onPress={() => open(itemId)}
       >
         {item.kind === 'phrase' && item.writtenByAi && (
@@ -76,6 +65,7 @@ function OutcomeRow({ strengthBefore, turn }: Outcome): ReactNode {
             <WrittenByAiTag />
           </View>
         )}
+        <Text tone="soft-ink">{`${before} → 100%${fades}`}</Text>
       </Row>
     </View>
   );

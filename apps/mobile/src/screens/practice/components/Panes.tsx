@@ -14,9 +14,6 @@ interface Props {
   tools: ReactNode;
 }
 
-/** The most that the canvas takes of the height between the bar and the buttons. */
-const CANVAS_SHARE = 0.62;
-
 /** Text scrolls within a share of the room, so that the canvas never moves under the pen. */
 function TextPane({
   share,
@@ -32,21 +29,27 @@ function TextPane({
   );
 }
 
+/** The canvas is as wide as the screen, unless the prompt needs some of its height. */
 function Upright({ bar, prompt, renderCanvas, verdict, tools }: Props): ReactNode {
   const { margin, width } = useColumn();
-  const [room, setRoom] = useState(Infinity);
+  const widest = Math.min(width, sizes.canvas);
+  const [room, setRoom] = useState(widest);
   return (
     <>
       <View className="flex-1" style={{ paddingHorizontal: margin }}>
         {bar}
-        <View className="flex-1 gap-1" onLayout={event => setRoom(event.nativeEvent.layout.height)}>
-          <TextPane share="flex-[2]" align="justify-end">
+        <View className="flex-1 justify-end gap-1">
+          <TextPane share="max-h-[45%]" align="justify-end">
             {prompt}
           </TextPane>
-          <View className="items-center">
-            {renderCanvas(Math.min(width, sizes.canvas, CANVAS_SHARE * room))}
+          <View
+            className="shrink items-center"
+            style={{ height: widest }}
+            onLayout={event => setRoom(event.nativeEvent.layout.height)}
+          >
+            {renderCanvas(Math.min(widest, room))}
           </View>
-          <TextPane share="flex-1" align="justify-start">
+          <TextPane share="h-[13%]" align="justify-start">
             {verdict}
           </TextPane>
         </View>
