@@ -35,6 +35,11 @@ test('a radical lists its common kanji before its rare ones', async () => {
   expect(kanji).toMatch(/後.*待.*彷/);
 });
 
+test('a radical lists only kanji that can be drawn', async () => {
+  const kanji = await kanjiWithRadical(db, 'r_1');
+  expect(Math.min(...kanji.map(each => each.strokes.length))).toBe(1);
+});
+
 test('a component is found at any depth', async () => {
   expect(literals((await kanjiWithComponents(db, ['彳', '寸'])).kanji)).toContain('待');
 });

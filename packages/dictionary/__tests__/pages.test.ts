@@ -1,6 +1,6 @@
 import { hasKanji } from '@fudemichi/japanese';
 import { openDictionary } from '@fudemichi/sqlite/node';
-import { characterPage, findItems, knownIds, phrasePage, wordPage, type Database } from '../src';
+import { characterPage, findItems, phrasePage, wordPage, type Database } from '../src';
 
 let db: Database;
 
@@ -181,10 +181,6 @@ describe('stored ids', () => {
 
   test('items come in the order asked, without those that this dictionary lacks', async () => {
     expect([...(await findItems(db, IDS)).keys()]).toEqual(KNOWN);
-  });
-
-  test('the known ids are those that have an item', async () => {
-    expect(await knownIds(db, IDS)).toEqual(new Set(KNOWN));
   });
 
   test('more ids than SQLite takes parameters can be asked at once', async () => {

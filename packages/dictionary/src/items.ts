@@ -1,4 +1,4 @@
-import { characterId, itemKindOf, literalOf, type ItemKind } from '@fudemichi/study';
+import { itemKindOf, literalOf, type ItemKind } from '@fudemichi/study';
 import { findCharacters } from './characters';
 import type { Database } from './database';
 import type { Item } from './entries';
@@ -33,21 +33,4 @@ export async function findItems(db: Database, ids: readonly string[]): Promise<M
     if (item) items.set(id, item);
   }
   return items;
-}
-
-/** Which of the ids `findItems` would find, without reading the items. */
-export async function knownIds(db: Database, ids: readonly string[]): Promise<Set<string>> {
-  const asked = byKind(ids);
-  const wordNumbers = await resolveWordIds(db, asked.word);
-  const [known] = await db.select<{ literals: string; phraseIds: string }>(
-    `SELECT
-       (SELECT json_group_array(literal) FROM characters
-        WHERE literal IN (SELECT value FROM json_each(?))) AS literals,
-       (SELECT json_group_array(id) FROM phrases
-        WHERE id IN (SELECT value FROM json_each(?))) AS phraseIds`,
-    [JSON.stringify(asked.char.map(literalOf)), JSON.stringify(asked.phrase)],
-  );
-  const literals: string[] = JSON.parse(known.literals);
-  const phraseIds: string[] = JSON.parse(known.phraseIds);
-  return new Set([...literals.map(characterId), ...wordNumbers.keys(), ...phraseIds]);
 }

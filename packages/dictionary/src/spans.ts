@@ -16,10 +16,13 @@ export function packFurigana(parts: readonly FuriganaPart[]): string {
 }
 
 export function unpackFurigana(text: string, packed: string): FuriganaPart[] {
+  if (!packed) return [];
   let end = 0;
-  return [...packed.matchAll(/(\d+)([^,]*)/g)].map(([, length, reading]) => {
+  return packed.split(',').map(stretch => {
+    const length = parseInt(stretch, 10);
+    const reading = stretch.slice(String(length).length);
     const start = end;
-    end += Number(length);
+    end += length;
     return reading ? { text: text.slice(start, end), reading } : { text: text.slice(start, end) };
   });
 }

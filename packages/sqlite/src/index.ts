@@ -47,7 +47,9 @@ function readRows(statement: PreparedStatement): object[] {
   const columns = statement.getColumnNames();
   const rows: object[] = [];
   while (statement.step()) {
-    rows.push(Object.fromEntries(columns.map((column, index) => [column, statement.get(index)])));
+    const row: Record<string, unknown> = {};
+    columns.forEach((column, index) => (row[column] = statement.get(index)));
+    rows.push(row);
   }
   return rows;
 }

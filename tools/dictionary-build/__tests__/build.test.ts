@@ -50,6 +50,40 @@ describe('our own summaries and phrases', () => {
     expect(page?.summary).toBe('Any book.');
   });
 
+  test('the translation of a phrase settles which word its kana stand for', async () => {
+    const db = await smallDictionary({
+      words: [
+        { spellings: ['橋'], readings: ['はし'], gloss: 'bridge', lists: ['ichi1'] },
+        { spellings: ['箸'], readings: ['はし'], gloss: 'chopsticks', lists: ['spec2'] },
+      ],
+      written: { 'phrases.tsv': tsv(PHRASES, ['はし', 'はし', 'Chopsticks']) },
+    });
+    expect((await wordPage(db, 'w_箸_はし'))?.examples).toHaveLength(1);
+  });
+
+  test('kana that spell a word by chance are no example of it', async () => {
+    const db = await smallDictionary({
+      words: [
+        {
+          spellings: ['待つ'],
+          readings: ['まつ'],
+          gloss: 'to wait',
+          partOfSpeech: 'v5t',
+          lists: ['ichi1'],
+        },
+      ],
+      written: {
+        'phrases.tsv': tsv(
+          PHRASES,
+          ['糸がからまった。', 'いとがからまった。', 'The thread got tangled.'],
+          ['バスをまった。', 'バスをまった。', 'I waited for the bus.'],
+        ),
+      },
+    });
+    const page = await wordPage(db, 'w_待つ_まつ');
+    expect(page?.examples.map(each => each.phrase.text)).toEqual(['バスをまった。']);
+  });
+
   test('the reading of a phrase settles which homograph it is an example of', async () => {
     const db = await smallDictionary({
       words: [

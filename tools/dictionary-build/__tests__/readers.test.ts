@@ -1,3 +1,4 @@
+import { truncateSync } from 'node:fs';
 import fc from 'fast-check';
 import { readJmdict } from '../src/sources/jmdict';
 import { readKanjidic } from '../src/sources/kanjidic';
@@ -55,6 +56,12 @@ describe('JMdict', () => {
       readings: [{ onlyFor: ['猫'] }, { standsAlone: true }],
       senses: [{ onlyFor: ['ネコ'] }],
     });
+  });
+
+  test('a damaged file is named', async () => {
+    const file = scratchFile('words.xml.gz', jmdict([]));
+    truncateSync(file, 30);
+    await expect(readJmdict(file)).rejects.toThrow(`${file} cannot be read`);
   });
 
   test('a file that ends early is an error', async () => {

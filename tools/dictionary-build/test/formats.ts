@@ -10,7 +10,7 @@ export interface SampleWord {
   lists?: string[];
 }
 
-const ENTITIES = ['n', 'prt', 'ctr', 'v1', 'v5k', 'uk', 'vulg', 'place', 'rK', 'med'];
+const ENTITIES = ['n', 'prt', 'v5t', 'vs-i', 'uk'];
 
 const escaped = (text: string) =>
   text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');

@@ -14,13 +14,16 @@ interface Contents {
 
 export const BOOK = { spellings: ['本'], readings: ['ほん'], gloss: 'book' };
 
+/** The splitter counts on する, whose empty stem sorts before any text. */
+const SURU = { readings: ['する'], gloss: 'to do', partOfSpeech: 'vs-i', lists: ['ichi1'] };
+
 const ONE_STROKE = { strokes: ['M20,50c20,0,40,0,70,0'], numberPositions: [[10, 50]], parts: [] };
 
 export function smallSources({ words = [BOOK], sentences, written = {} }: Contents = {}): Sources {
   const writtenFolder = scratchFolder();
   for (const [name, text] of Object.entries(written)) scratchFile(name, text, writtenFolder);
   return {
-    words: scratchFile('words.xml', jmdict(words)),
+    words: scratchFile('words.xml', jmdict([...words, SURU])),
     kanji: scratchFile('kanji.xml', KANJIDIC),
     sentences: sentences ? scratchFile('examples.utf', sentences) : null,
     strokes: scratchFile('strokes.jsonl', JSON.stringify({ literal: 'ー', ...ONE_STROKE })),

@@ -29,7 +29,7 @@ export async function findRadical(db: Database, number: number): Promise<Radical
   return toRadical(row);
 }
 
-/** The kanji filed under a radical, common first. */
+/** The kanji filed under a radical that have strokes, common first. */
 export async function kanjiWithRadical(db: Database, radicalId: string): Promise<Character[]> {
   const [radical] = await db.select<{ kanji: string }>('SELECT kanji FROM radicals WHERE id = ?', [
     radicalId,

@@ -45,7 +45,8 @@ export function writeRadicals(
   kanji: readonly ListedKanji[],
   names: readonly RadicalName[],
 ): void {
-  const byRadical = indexBy(kanji, each => [each.radical]);
+  // A kanji with no strokes is so rare that fonts often lack it too.
+  const byRadical = indexBy(kanji, each => (each.drawing ? [each.radical] : []));
   const rows = names.map(({ radical, meaning }, index) => {
     const literal = JAPANESE_SHAPES[radical] ?? radical;
     return {

@@ -10,6 +10,7 @@ import { hasKanji, toHiragana } from '@fudemichi/japanese';
 import { indexBy } from '../lists';
 import type { OwnPhrase } from '../ownContent';
 import type { Headword } from '../words/headwords';
+import { isMeantIn, withoutDoubtfulLinks } from './doubtfulLinks';
 import type { Link, LinkedPhrase } from './linkedPhrase';
 
 const ID_LENGTH = 12;
@@ -26,23 +27,33 @@ export function ownPhraseLinker(
   ids: ReadonlyMap<Headword, string>,
 ): (phrase: LinkedPhrase) => Promise<Link[]> {
   const byId = new Map([...ids].map(([word, id]) => [id, word]));
-  const commonByText = indexBy(ids.keys(), word => (word.common ? [word.text] : []));
+  const commonByForm = indexBy(ids.keys(), word => (word.common ? [word.text, word.reading] : []));
 
   return async phrase => {
     const parts = unpackFurigana(phrase.text, phrase.furigana);
-    return (await splitSentence(db, phrase.text)).flatMap(chip => {
+    const links = (await splitSentence(db, phrase.text)).flatMap(chip => {
       const guess = byId.get(chip.word?.id ?? '');
       if (!guess) return [];
       const start = [...phrase.text].slice(0, chip.offset).join('').length;
       const end = start + chip.text.length;
 
-      // The splitter cannot tell 方(かた) from 方(ほう), but the phrase comes with its reading.
+      // The splitter cannot tell 方(かた) from 方(ほう), or はし (bridge) from はし (chopsticks).
+      // The phrase's reading settles the first, and its translation the second.
       const sounds = furiganaWithin({ start, end }, parts).map(part => part.reading ?? part.text);
-      const rivals = hasKanji(chip.text) ? [guess, ...(commonByText.get(guess.text) ?? [])] : [];
-      const word = rivals.find(each => canBeRead(each, sounds.join(''))) ?? guess;
-      return { start, end, word, checkedSense: null };
+      const rivals = (form: string): Headword[] => [guess, ...(commonByForm.get(form) ?? [])];
+      const better = hasKanji(chip.text)
+        ? rivals(guess.text).find(each => canBeRead(each, sounds.join('')))
+        : rivals(guess.reading).find(
+            each => isSameKind(each, guess) && isMeantIn(phrase.translation, each),
+          );
+      return { start, end, word: better ?? guess, checkedSense: null };
     });
+    return withoutDoubtfulLinks(phrase, links);
   };
+}
+
+function isSameKind(a: Headword, b: Headword): boolean {
+  return a.senses[0].partsOfSpeech[0] === b.senses[0].partsOfSpeech[0];
 }
 
 function canBeRead(word: Headword, sounds: string): boolean {

@@ -11,7 +11,7 @@ import { isCrudeEnglish } from '../words/wordKinds';
 import { withCounterSounds } from './counters';
 import type { Link, LinkedPhrase } from './linkedPhrase';
 import { wordMatcher } from './tatoebaWords';
-import { loadTokenizer } from './tokenizer';
+import { loadReader } from './tokenizer';
 
 /** A sentence with a kanji that cannot be read is left out, since every phrase has furigana. */
 export async function linkTatoeba(
@@ -22,7 +22,7 @@ export async function linkTatoeba(
   const heads = new Set<string>();
   for (const sentence of sentences) for (const { head } of sentence.words) heads.add(head);
   const matchWord = wordMatcher(words, heads, align);
-  const tokenize = await loadTokenizer(align);
+  const read = await loadReader(align);
 
   return sentences.flatMap((sentence): LinkedPhrase | [] => {
     const { text, translation } = sentence;
@@ -45,7 +45,7 @@ export async function linkTatoeba(
     let furigana = joinPlainParts(parts);
     if (furigana.some(isUnread)) {
       furigana = joinPlainParts(
-        furigana.flatMap(part => (isUnread(part) ? tokenize(part.text) : part)),
+        furigana.flatMap(part => (isUnread(part) ? read(part.text) : part)),
       );
       if (furigana.some(isUnread)) return [];
     }

@@ -1,4 +1,5 @@
 import { wordId } from '@fudemichi/dictionary';
+import { hasKanji, isKana, toHiragana } from '@fudemichi/japanese';
 import { cheapestFirst } from '../lists';
 import type { Written } from '../sources/written';
 import { pairsOf, type Headword } from './headwords';
@@ -72,10 +73,12 @@ export function rankWords(
   );
 }
 
-/** The snapshot puts 治す before 直す, and し before よん. A beginner's list knows which is met first. */
+/** The snapshot puts 治す before 直す, and いかが before どう. A beginner's list knows which is met first. */
 function headWith(word: Headword, { spelling, reading }: Written['everydayWords'][number]): void {
-  if (word.text !== word.reading && spelling !== reading)
-    Object.assign(word, { text: spelling, reading });
+  if (hasKanji(word.text) && hasKanji(spelling)) Object.assign(word, { text: spelling, reading });
+  if (isKana(word.text) && toHiragana(word.text) !== toHiragana(reading)) {
+    Object.assign(word, { text: reading, reading });
+  }
 }
 
 function listScore(word: Headword): number {
