@@ -33,16 +33,16 @@ export function firstOfEach<Value>(values: Value[], keyOf: (value: Value) => unk
 }
 
 interface HitRow extends WordRow {
-  variant: [text: string, reading: string, furigana: string] | null;
+  variant: [text: string, reading: string, furigana: string] | [null, null, null];
 }
 
 // One JSON value, since a pasted page has hundreds of words and each cell of a row is slow to hand over.
 const WORDS_AS_MATCHED = `
-  SELECT json_group_array(json_object(
+  SELECT json_group_object(asked.value, json_object(
     'id', words.id, 'text', words.text, 'reading', words.reading, 'furigana', words.furigana,
     'common', common, 'glosses', senses ->> format('$[%d][0]', asked.value ->> 2),
-    'variant', iif(variant.number, json_array(variant.text, variant.reading, variant.furigana), NULL)
-  ) ORDER BY asked.key) AS answers
+    'variant', json_array(variant.text, variant.reading, variant.furigana)
+  )) AS answers
   FROM json_each(?) AS asked
   CROSS JOIN words ON words.number = asked.value ->> 0
   LEFT JOIN word_variants AS variant ON variant.number = asked.value ->> 1`;
@@ -53,8 +53,8 @@ export async function resultsOf(db: Database, hits: Hit[]): Promise<WordResult[]
   const keys = hits.map(({ word, variant, sense }) => `[${word},${variant},${sense}]`);
   const asked = [...new Set(keys)];
   const [{ answers }] = await db.select<{ answers: string }>(WORDS_AS_MATCHED, [`[${asked}]`]);
-  const rows: HitRow[] = JSON.parse(answers);
-  const words = Object.fromEntries(rows.map((row, index) => [asked[index], asMatched(row)]));
+  const rows: Record<string, HitRow> = JSON.parse(answers);
+  const words = Object.fromEntries(asked.map(key => [key, asMatched(rows[key])]));
   return hits.map(({ endings }, index) => ({
     word: words[keys[index]],
     conjugation: endings?.join(', ') || null,
@@ -62,7 +62,7 @@ export async function resultsOf(db: Database, hits: Hit[]): Promise<WordResult[]
 }
 
 function asMatched(row: HitRow): WordResult['word'] {
-  if (!row.variant) return toWord(row);
   const [text, reading, furigana] = row.variant;
+  if (text === null) return toWord(row);
   return { ...toWord(row), text, reading, furigana: unpackFurigana(text, furigana) };
 }

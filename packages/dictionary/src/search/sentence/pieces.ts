@@ -1,18 +1,28 @@
 /** Everything that can start at one place in a sentence, each with its cost. */
 import { readEndings, type Inflection } from '@fudemichi/japanese';
 import { costOfEndings } from '../endingCosts';
-import { katakanaUse, rootNumbered } from '../forms';
+import { katakanaUse } from '../forms';
+import type { Hit } from '../hits';
 import type { Candidate } from './candidates';
 import type { FoldedText } from './foldedText';
-import { BREAK, ROLES, TAILS, tailOfInflection, tailOfRole, type Role } from './roles';
+import {
+  BREAK,
+  JOINS_AFTER_BREAK,
+  joinsAfterEndings,
+  joinsAfterRole,
+  ROLES,
+  type Role,
+} from './roles';
 
 export interface Piece {
   start: number;
   end: number;
   role: number;
-  tail: number;
+  /** What each role costs as the next word. */
+  joins: number[];
   cost: number;
-  candidate?: Candidate;
+  /** None for punctuation, and for what the dictionary lacks. */
+  hit?: Hit;
   endings?: string[];
 }
 
@@ -48,8 +58,6 @@ const UNKNOWN_WORDS: Unknown[] = [
   [/[ぁ-ゖー]/y, 'noun', 220],
 ];
 
-const BREAK_TAIL = TAILS.indexOf('break');
-
 function costOf(inflection: Inflection): number {
   return costOfEndings(inflection) + (WORD_MAKING_COSTS[inflection.names[0]] ?? 0);
 }
@@ -59,9 +67,9 @@ function unknownPiece(text: string, start: number): Piece {
     pattern.lastIndex = start;
     if (!pattern.test(text)) continue;
     const role = ROLES.indexOf(roleName);
-    return { start, end: pattern.lastIndex, role, tail: tailOfRole[role], cost };
+    return { start, end: pattern.lastIndex, role, joins: joinsAfterRole[role], cost };
   }
-  return { start, end: start + 1, role: BREAK, tail: BREAK_TAIL, cost: 0 };
+  return { start, end: start + 1, role: BREAK, joins: JOINS_AFTER_BREAK, cost: 0 };
 }
 
 export function piecesAt(
@@ -74,25 +82,24 @@ export function piecesAt(
     const found = candidates.get(key.slice(start, end));
     if (!found) break;
     const typedKatakana = katakanaUse(text.slice(start, end));
-    for (const candidate of found) {
-      const [, , , root, role, katakana, spelledOut, wordCost] = candidate;
+    for (const { hit, root, role, katakana, isSpelledOut, cost: wordCost } of found) {
       let cost = wordCost;
-      if (spelledOut && usesKanji) cost += AMONG_KANJI_COST;
+      if (isSpelledOut && usesKanji) cost += AMONG_KANJI_COST;
       if (typedKatakana !== katakana) cost += OTHER_KANA_COSTS[typedKatakana];
+      if (root === 'iku' && text[start - 1] === 'を') cost += GOING_WITH_OBJECT_COST;
 
-      if (root === 0) {
-        pieces.push({ start, end, role, tail: tailOfRole[role], cost, candidate });
+      if (!root) {
+        pieces.push({ start, end, role, joins: joinsAfterRole[role], cost, hit });
         continue;
       }
-      if (rootNumbered(root) === 'iku' && text[start - 1] === 'を') cost += GOING_WITH_OBJECT_COST;
-      for (const inflection of readEndings(text, end, rootNumbered(root))) {
+      for (const inflection of readEndings(text, end, root)) {
         pieces.push({
           start,
           end: inflection.end,
           role,
-          tail: tailOfInflection(inflection),
+          joins: joinsAfterEndings(inflection),
           cost: cost + costOf(inflection),
-          candidate,
+          hit,
           endings: inflection.names,
         });
       }

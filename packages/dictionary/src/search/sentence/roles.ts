@@ -33,20 +33,17 @@ export const GRAMMAR_ROLES: Role[] = [
 ];
 
 /** What the text so far ends with. */
-export const TAILS = [
-  'break', // the start, or punctuation
-  'noun',
-  'number',
-  'prefix',
-  'prenoun',
-  'clause', // 読む, 高かった, です
-  'stem', // 読み
-  'link', // 読んで, 読めば, ゆっくり
-  'particle',
-  'closer',
-] as const;
-
-export type Tail = (typeof TAILS)[number];
+type Tail =
+  | 'break' // the start, or punctuation
+  | 'noun'
+  | 'number'
+  | 'prefix'
+  | 'prenoun'
+  | 'clause' // 読む, 高かった, です
+  | 'stem' // 読み
+  | 'link' // 読んで, 読めば, ゆっくり
+  | 'particle'
+  | 'closer';
 
 /** The cost of each role, and last of a break, after each tail. */
 // prettier-ignore
@@ -65,9 +62,6 @@ const JOIN_COSTS: Record<Tail, number[]> = {
 };
 
 export const BREAK = ROLES.length;
-
-/** By the index of a tail, then by that of a role or `BREAK`. */
-export const joinCosts = TAILS.map(tail => JOIN_COSTS[tail]);
 
 const TAIL_OF_ROLE: Record<Role, Tail> = {
   noun: 'noun',
@@ -106,8 +100,10 @@ const TAIL_OF_ENDING: Record<string, Tail | undefined> = {
   'among other things': 'link',
 };
 
-export const tailOfRole = ROLES.map(role => TAILS.indexOf(TAIL_OF_ROLE[role]));
+export const JOINS_AFTER_BREAK = JOIN_COSTS.break;
 
-export function tailOfInflection({ names }: Inflection): number {
-  return TAILS.indexOf(TAIL_OF_ENDING[names[names.length - 1]] ?? 'clause');
+export const joinsAfterRole = ROLES.map(role => JOIN_COSTS[TAIL_OF_ROLE[role]]);
+
+export function joinsAfterEndings({ names }: Inflection): number[] {
+  return JOIN_COSTS[TAIL_OF_ENDING[names.at(-1) ?? ''] ?? 'clause'];
 }

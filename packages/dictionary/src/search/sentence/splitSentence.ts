@@ -1,12 +1,13 @@
 import { hasJapanese } from '@fudemichi/japanese';
 import type { Database } from '../../database';
-import { resultsOf } from '../hits';
+import type { Word } from '../../entries';
+import { resultsOf, type Hit } from '../hits';
 import type { Chip, WordResult } from '../results';
 import { findCandidates, type Candidate } from './candidates';
 import { chipFurigana } from './chipFurigana';
 import { foldText, type FoldedText } from './foldedText';
 import { piecesAt, type Piece } from './pieces';
-import { BREAK, GRAMMAR_ROLES, joinCosts, ROLES, TAILS } from './roles';
+import { BREAK, GRAMMAR_ROLES, JOINS_AFTER_BREAK, ROLES } from './roles';
 
 export interface Sentence {
   chips: Chip[];
@@ -17,33 +18,34 @@ export interface Sentence {
 /** One way to read the text up to some place. */
 interface Route {
   cost: number;
-  tail: number;
+  /** What each role costs as the next word. */
+  joins: number[];
   last?: Piece;
   before?: Route;
 }
 
 function cheapestBefore(routes: Route[], role: number): Route {
-  return routes.reduce((best, route) =>
-    route.cost + joinCosts[route.tail][role] < best.cost + joinCosts[best.tail][role]
-      ? route
-      : best,
-  );
+  let best = routes[0];
+  for (const route of routes) {
+    if (route.cost + route.joins[role] < best.cost + best.joins[role]) best = route;
+  }
+  return best;
 }
 
 /** The cheapest reading of the whole text (Viterbi). From the left, 猫がいる would be 猫|がい|る. */
 function cheapestPieces(folded: FoldedText, candidates: Map<string, Candidate[]>): Piece[] {
   const { length } = folded.text;
   const routesTo: Route[][] = Array.from({ length: length + 1 }, () => []);
-  routesTo[0].push({ cost: 0, tail: TAILS.indexOf('break') });
+  routesTo[0].push({ cost: 0, joins: JOINS_AFTER_BREAK });
 
   for (let start = 0; start < length; start++) {
     if (routesTo[start].length === 0) continue;
     for (const piece of piecesAt(folded, start, candidates)) {
       const before = cheapestBefore(routesTo[start], piece.role);
-      const cost = before.cost + joinCosts[before.tail][piece.role] + piece.cost;
-      const route = { cost, tail: piece.tail, last: piece, before };
+      const cost = before.cost + before.joins[piece.role] + piece.cost;
+      const route = { cost, joins: piece.joins, last: piece, before };
       const rivals = routesTo[piece.end];
-      const rival = rivals.findIndex(({ tail }) => tail === piece.tail);
+      const rival = rivals.findIndex(({ joins }) => joins === piece.joins);
       if (rival < 0) rivals.push(route);
       else if (cost < rivals[rival].cost) rivals[rival] = route;
     }
@@ -61,13 +63,12 @@ export async function readSentence(db: Database, input: string): Promise<Sentenc
     ({ start, end, role }) =>
       ROLES[role] === 'number' || hasJapanese(folded.text.slice(start, end)),
   );
-  const hits = pieces.flatMap(piece => {
-    if (!piece.candidate) return [];
-    const [word, variant, sense] = piece.candidate;
-    return [{ piece, word, variant, sense, endings: piece.endings }];
-  });
-  const results = await resultsOf(db, hits);
-  const wordOf = new Map(hits.map(({ piece }, index) => [piece, results[index].word]));
+  const known = pieces.filter((piece): piece is Piece & { hit: Hit } => piece.hit !== undefined);
+  const results = await resultsOf(
+    db,
+    known.map(({ hit: { word, variant, sense }, endings }) => ({ word, variant, sense, endings })),
+  );
+  const wordOf = new Map<Piece, Word>(known.map((piece, index) => [piece, results[index].word]));
 
   const characters = [...input];
   return {
@@ -81,7 +82,7 @@ export async function readSentence(db: Database, input: string): Promise<Sentenc
         return { text, offset, furigana: chipFurigana(word, { before, text, after }), word };
       })
       .filter(chip => chip.text),
-    words: results.filter((_, index) => !GRAMMAR_ROLES.includes(ROLES[hits[index].piece.role])),
+    words: results.filter((_, index) => !GRAMMAR_ROLES.includes(ROLES[known[index].role])),
   };
 }
 
