@@ -54,9 +54,9 @@ export async function resultsOf(db: Database, hits: Hit[]): Promise<WordResult[]
   const asked = [...new Set(keys)];
   const [{ answers }] = await db.select<{ answers: string }>(WORDS_AS_MATCHED, [`[${asked}]`]);
   const rows: Record<string, HitRow> = JSON.parse(answers);
-  const words = Object.fromEntries(asked.map(key => [key, asMatched(rows[key])]));
+  const words: Record<string, WordResult['word']> = {};
   return hits.map(({ endings }, index) => ({
-    word: words[keys[index]],
+    word: (words[keys[index]] ??= asMatched(rows[keys[index]])),
     conjugation: endings?.join(', ') || null,
   }));
 }

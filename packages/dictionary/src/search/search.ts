@@ -19,7 +19,7 @@ const MAX_UNSPLIT_LENGTH = 12;
 const MAX_WORD_LENGTH = 100;
 
 /** A pasted page has hundreds of kanji, and each comes with its strokes. */
-const MAX_CHARACTERS = 48;
+const MAX_CHARACTERS = 30;
 
 const NOTHING: SearchResults = {
   tooLong: false,

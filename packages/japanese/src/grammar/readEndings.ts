@@ -35,16 +35,21 @@ function stepsFrom(stage: Stage): Step[] {
   return [...stepsIn(ENDINGS, false), ...stepsIn(RARE_ENDINGS, true)];
 }
 
-const indexedSteps = new Map<Stage, Map<string, Step[]>>();
+const indexedSteps = new Map<Stage, Map<number, Step[]>>();
+
+const NO_KANA = 0;
+const firstKanaOf = ({ text }: Step): number => (text ? text.charCodeAt(0) : NO_KANA);
 
 /** A sentence tries thousands of stems, so each looks only at the endings that fit the next kana. */
-function stepsByFirstKana(stage: Stage): Map<string, Step[]> {
+function stepsByFirstKana(stage: Stage): Map<number, Step[]> {
   let index = indexedSteps.get(stage);
   if (!index) {
     const steps = stepsFrom(stage);
-    const firstKana = new Set(steps.map(({ text }) => text.charAt(0)));
     index = new Map(
-      [...firstKana].map(kana => [kana, steps.filter(({ text }) => !text || text[0] === kana)]),
+      [...new Set(steps.map(firstKanaOf))].map(kana => [
+        kana,
+        steps.filter(step => [kana, NO_KANA].includes(firstKanaOf(step))),
+      ]),
     );
     indexedSteps.set(stage, index);
   }
@@ -62,8 +67,10 @@ function keepPlainest(found: Inflection[], inflection: Inflection): void {
 }
 
 function follow(text: string, stage: Stage, soFar: Inflection, found: Inflection[]): void {
-  const steps = stepsByFirstKana(stage);
-  for (const step of steps.get(text[soFar.end]) ?? steps.get('') ?? []) {
+  const index = stepsByFirstKana(stage);
+  const steps = index.get(text.charCodeAt(soFar.end)) ?? index.get(NO_KANA);
+  if (!steps) return;
+  for (const step of steps) {
     if (!text.startsWith(step.text, soFar.end)) continue;
     const longer = {
       end: soFar.end + step.text.length,

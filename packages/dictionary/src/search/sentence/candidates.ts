@@ -21,32 +21,24 @@ const MAX_WORD_LENGTH = 12;
 
 const KEYS_JUST_BEFORE = `
   SELECT json_group_object(CAST(asked.key AS TEXT), (
-    SELECT max(form.key) FROM word_forms AS form WHERE form.key <= asked.value
-  )) AS answers
+    SELECT form.key FROM word_forms AS form WHERE form.key <= asked.value ORDER BY form.key DESC
+  )) AS answer
   FROM json_each(?) AS asked`;
 
-// Without json(), the phone's newer SQLite would quote the subquery's answer as a string.
 const CANDIDATES = `
-  SELECT json_group_object(CAST(asked.key AS TEXT), json((
-    SELECT json_group_array(
-      json_array(word, variant, sense, form.root, role, katakana, spelled_out, sentence_cost)
-    )
-    FROM word_forms AS form WHERE form.key = asked.value AND sentence_cost IS NOT NULL
-  ))) AS answers
-  FROM json_each(?) AS asked`;
+  SELECT json_group_array(json_array(
+    asked.key, word, variant, sense, form.root, role, katakana, spelled_out, sentence_cost
+  )) AS answer
+  FROM json_each(?) AS asked CROSS JOIN word_forms AS form ON form.key = asked.value
+  WHERE sentence_cost IS NOT NULL`;
 
-/** By the index of each text. */
-async function answerEach<Answer>(
-  db: Database,
-  sql: string,
-  texts: string[],
-): Promise<Record<number, Answer>> {
-  const [{ answers }] = await db.select<{ answers: string }>(sql, [JSON.stringify(texts)]);
-  return JSON.parse(answers);
+async function ask<Answer>(db: Database, sql: string, texts: string[]): Promise<Answer> {
+  const [{ answer }] = await db.select<{ answer: string }>(sql, [JSON.stringify(texts)]);
+  return JSON.parse(answer);
 }
 
-function toCandidate(cells: number[]): Candidate {
-  const [word, variant, sense, root, role, katakana, spelledOut, cost] = cells;
+function toCandidate(row: number[]): Candidate {
+  const [, word, variant, sense, root, role, katakana, spelledOut, cost] = row;
   return {
     hit: { word, variant, sense },
     root: root > 0 ? rootNumbered(root) : null,
@@ -59,24 +51,29 @@ function toCandidate(cells: number[]): Candidate {
 
 /** The text from each of its letters onwards, as far as one word could reach. */
 function restsOf(text: string): string[] {
-  return (text.match(/[\p{L}\p{N}・]+/gu) ?? []).flatMap(run =>
-    Array.from({ length: run.length }, (_, at) => run.slice(at, at + MAX_WORD_LENGTH)),
-  );
+  const rests = new Set<string>();
+  for (const run of text.match(/[\p{L}\p{N}・]+/gu) ?? []) {
+    for (let at = 0; at < run.length; at++) rests.add(run.slice(at, at + MAX_WORD_LENGTH));
+  }
+  return [...rests];
 }
 
 /** Has every stretch of the text that is a key, and every start of one, down to the empty stem of する. */
 export async function findCandidates(db: Database, key: string): Promise<Map<string, Candidate[]>> {
   // A key that starts a text also starts the last key sorted before it, so one seek a place is enough.
   const rests = restsOf(key);
-  const nearest = await answerEach<string>(db, KEYS_JUST_BEFORE, rests);
+  const nearest = await ask<Record<number, string | null>>(db, KEYS_JUST_BEFORE, rests);
   const shared = new Set(['']);
   rests.forEach((rest, index) => {
-    for (let at = 0; at < rest.length && rest[at] === nearest[index][at]; at++) {
+    for (let at = 0; at < rest.length && rest[at] === nearest[index]?.[at]; at++) {
       shared.add(rest.slice(0, at + 1));
     }
   });
 
   const stretches = [...shared];
-  const rows = await answerEach<number[][]>(db, CANDIDATES, stretches);
-  return new Map(stretches.map((stretch, index) => [stretch, rows[index].map(toCandidate)]));
+  const candidates = stretches.map((): Candidate[] => []);
+  for (const row of await ask<number[][]>(db, CANDIDATES, stretches)) {
+    candidates[row[0]].push(toCandidate(row));
+  }
+  return new Map(stretches.map((stretch, index) => [stretch, candidates[index]]));
 }

@@ -17,10 +17,10 @@ export function foldText(input: string): FoldedText {
   let offset = 0;
   const offsets: number[] = [];
   // A voicing mark folds together with its kana: ｶﾞ is two code points and ガ is one.
-  for (const [cluster, , mark] of input.matchAll(/([^])([ﾞﾟ\u3099-\u309c]?)/gu)) {
+  for (const cluster of input.match(/[^][ﾞﾟ\u3099-\u309c]?/gu) ?? []) {
     text += plainText(cluster);
     while (offsets.length < text.length) offsets.push(offset);
-    offset += 1 + mark.length;
+    offset += cluster.length === 1 ? 1 : [...cluster].length;
   }
   offsets.push(offset);
   text = withLongVowelMarks(text);

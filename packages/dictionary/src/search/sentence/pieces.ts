@@ -81,6 +81,7 @@ export function piecesAt(
   for (let end = start; end <= key.length; end++) {
     const found = candidates.get(key.slice(start, end));
     if (!found) break;
+    if (found.length === 0) continue;
     const typedKatakana = katakanaUse(text.slice(start, end));
     for (const { hit, root, role, katakana, isSpelledOut, cost: wordCost } of found) {
       let cost = wordCost;
