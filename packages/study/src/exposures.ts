@@ -24,10 +24,7 @@ export function exposureKey({ tool, item_id }: Pick<Exposure, 'tool' | 'item_id'
   return `${tool ?? 'manual'}:${item_id}`;
 }
 
-function dueSoonestThenSeenLast(
-  { exposure: a }: RatedExposure,
-  { exposure: b }: RatedExposure,
-): number {
+function dueSoonestThenSeenLast(a: Exposure, b: Exposure): number {
   if (a.due_at !== b.due_at) {
     if (a.due_at === null) return 1;
     return b.due_at === null || a.due_at < b.due_at ? -1 : 1;
@@ -36,14 +33,19 @@ function dueSoonestThenSeenLast(
   return a.item_id < b.item_id ? -1 : 1;
 }
 
+/** The order within a tier, which time does not change. Removed exposures are left out. */
+export function inDueOrder(exposures: readonly Exposure[]): Exposure[] {
+  return exposures.filter(exposure => !exposure.removed).sort(dueSoonestThenSeenLast);
+}
+
 function tierOf({ missed, fading, recent }: RatedExposure): number {
   if (missed) return 0;
   if (fading) return 1;
   return recent ? 2 : 3;
 }
 
-/** Missed lately, then fading, then seen in the last week, then the rest. None that is removed. */
-export function orderExposures(
+/** Missed lately, then fading, then seen in the last week, then the rest. */
+export function inTiers(
   exposures: readonly Exposure[],
   progressOf: ProgressOf,
   now: number,
@@ -52,7 +54,6 @@ export function orderExposures(
   const tomorrow = timestamp(now + DAY_MS);
   const tiers: RatedExposure[][] = [[], [], [], []];
   for (const exposure of exposures) {
-    if (exposure.removed) continue;
     const { source_status, wrong_at, seen_at, due_at, item_id } = exposure;
     const rated = {
       exposure,
@@ -63,7 +64,7 @@ export function orderExposures(
     };
     tiers[tierOf(rated)].push(rated);
   }
-  return tiers.flatMap(tier => tier.sort(dueSoonestThenSeenLast));
+  return tiers.flat();
 }
 
 export const EXPOSURE_FILTERS: Record<ExposureFilter, (rated: RatedExposure) => boolean> = {

@@ -20,12 +20,22 @@ export function millisUntilFading({ stability_days }: ItemProgress): number {
   return -Math.log(FADING_BELOW) * stability_days * DAY_MS;
 }
 
-/** The ids of the fading items, weakest first. */
-export function fadingIds(rows: readonly ItemProgress[], now: number): string[] {
-  const fading: { id: string; strength: number }[] = [];
+/** The ids of the `most` weakest fading items, weakest first. */
+export function fadingIds(rows: readonly ItemProgress[], now: number, most = Infinity): string[] {
+  let weakest: { id: string; strength: number }[] = [];
+  let ceiling = FADING_BELOW;
+  const trimmed = (): typeof weakest =>
+    weakest.sort((a, b) => a.strength - b.strength).slice(0, most);
+
   for (const row of rows) {
     const strength = strengthAt(row, now);
-    if (strength !== null && isFading(strength)) fading.push({ id: row.item_id, strength });
+    if (strength === null || strength >= ceiling) continue;
+    weakest.push({ id: row.item_id, strength });
+    // Trimming as it goes spares sorting thousands for the few that are wanted.
+    if (weakest.length === 2 * most) {
+      weakest = trimmed();
+      ceiling = weakest[most - 1].strength;
+    }
   }
-  return fading.sort((a, b) => a.strength - b.strength).map(({ id }) => id);
+  return trimmed().map(({ id }) => id);
 }

@@ -1,15 +1,22 @@
-import { typeScale } from '../../src/theme/tokens';
+const sheet = document.createElement('style');
 
-/** A browser has no system text size, so a style sheet doubles each size of the type scale. */
-const doubled = Object.values(typeScale).map(
-  ({ fontSize, lineHeight }) => `
-    [style*="font-size: ${fontSize}px"]:not([role="tablist"] *) { font-size: ${2 * fontSize}px !important; }
-    [style*="line-height: ${lineHeight}px"]:not([role="tablist"] *) { line-height: ${2 * lineHeight}px !important; }`,
-);
+function doubled({ selectorText, style }: CSSStyleRule): string[] {
+  return ['font-size', 'line-height']
+    .filter(property => style.length === 1 && style.getPropertyValue(property).endsWith('px'))
+    .map(property => {
+      const size = `calc(2 * ${style.getPropertyValue(property)})`;
+      return `${selectorText}:not([role="tablist"] *) { ${property}: ${size}; }`;
+    });
+}
 
-const sheet = Object.assign(document.createElement('style'), { textContent: doubled.join('') });
-
+/** A browser has no system text size, so a style sheet doubles each size that the app has set. */
 export function setLargeText(large: boolean): void {
-  if (large) document.head.append(sheet);
-  else sheet.remove();
+  sheet.remove();
+  if (!large) return;
+  sheet.textContent = [...document.styleSheets]
+    .flatMap(({ cssRules }) => [...cssRules])
+    .filter(rule => rule instanceof CSSStyleRule)
+    .flatMap(doubled)
+    .join('');
+  document.head.append(sheet);
 }

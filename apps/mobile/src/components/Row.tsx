@@ -44,22 +44,29 @@ export function Row({
   const colors = useColors();
   const leadsOn = onPress && !aside && !control && busy === undefined;
   const layout = 'min-h-row flex-1 flex-row items-center gap-3 py-3';
+  const words = (
+    <View className={aside ? 'grow basis-column' : 'flex-1'}>
+      {title ? (
+        <Text type="strong" tone={tone}>
+          {title}
+        </Text>
+      ) : null}
+      {children}
+      {detail ? <Text tone="soft-ink">{detail}</Text> : null}
+    </View>
+  );
   const content = (
     <>
       {icon && <Pictogram icon={icon} tone={tone ?? 'soft-ink'} />}
       {leading}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="grow basis-column">
-          {title ? (
-            <Text type="strong" tone={tone}>
-              {title}
-            </Text>
-          ) : null}
-          {children}
-          {detail ? <Text tone="soft-ink">{detail}</Text> : null}
+      {aside ? (
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          {words}
+          {aside}
         </View>
-        {aside}
-      </View>
+      ) : (
+        words
+      )}
       {trailing === undefined && leadsOn && <Pictogram icon={ChevronRightIcon} tone="soft-ink" />}
       {busy ? <ActivityIndicator color={colors['soft-ink']} /> : trailing}
     </>

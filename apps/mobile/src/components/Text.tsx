@@ -1,7 +1,15 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { useColors } from '../theme/colors';
-import { typeScale, type ColorRole, type TypeStyle } from '../theme/tokens';
+import { use, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { SchemeContext } from '../theme/colors';
+import { roles, typeScale, type ColorRole, type Colors, type TypeStyle } from '../theme/tokens';
+
+function tonesOf(colors: Colors): Record<string, TextStyle> {
+  const tones = Object.entries(colors).map(([role, color]) => [role, { color }]);
+  return StyleSheet.create(Object.fromEntries(tones));
+}
+
+const TYPES = StyleSheet.create(typeScale);
+const TONES = { light: tonesOf(roles.light), dark: tonesOf(roles.dark) };
 
 interface Props extends Omit<TextProps, 'style'> {
   type?: TypeStyle;
@@ -11,11 +19,10 @@ interface Props extends Omit<TextProps, 'style'> {
 }
 
 export function Text({ type = 'body', tone = 'ink', japanese, ...props }: Props): ReactNode {
-  const color = useColors()[tone];
   return (
     <NativeText
       accessibilityLanguage={japanese ? 'ja' : undefined}
-      style={{ ...typeScale[type], color }}
+      style={[TYPES[type], TONES[use(SchemeContext)][tone]]}
       {...props}
     />
   );

@@ -8,7 +8,6 @@ import {
   listPaths,
   listRadicals,
   phrasePage,
-  search,
   similarGroups,
   unitExtras,
   wordPage,
@@ -16,6 +15,7 @@ import {
 import { findCandidates } from '../lib/encounters';
 import { loadExercises } from '../lib/exercises';
 import { firstItems } from '../lib/firstItems';
+import { answerTo } from '../lib/resultLines';
 import { dictionaryHook } from './useDictionary';
 
 export const useCharacters = dictionaryHook('characters', findCharacters);
@@ -25,9 +25,9 @@ export const useExercises = dictionaryHook('exercises', loadExercises);
 export const usePaths = dictionaryHook('paths', listPaths);
 export const useUnitExtras = dictionaryHook('unit extras', unitExtras);
 
-export const useSearch = dictionaryHook('search', search);
+export const useSearch = dictionaryHook('search', answerTo, { keepPrevious: true });
 export const useDrawingIndex = dictionaryHook('drawing index', drawingIndex);
-export const useCandidates = dictionaryHook('candidates', findCandidates);
+export const useCandidates = dictionaryHook('candidates', findCandidates, { keepPrevious: true });
 
 export const useCharacterPage = dictionaryHook('character page', characterPage);
 export const useWordPage = dictionaryHook('word page', wordPage);

@@ -1,6 +1,6 @@
 import type { Settings } from '@fudemichi/study';
-import { useIsFocused } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { settingsChanged } from '../store/settings';
 import type { AppDispatch, AppState, AppStore } from '../store/store';
@@ -14,10 +14,20 @@ export const useAppSelector = useSelector.withTypes<AppState>();
  * Practice, and must not go through every item again after each answer.
  */
 export function useSelectorWhileInView<Value>(select: (state: AppState) => Value): Value {
-  const inView = useIsFocused();
+  const store = useAppStore();
+  const navigation = useNavigation();
   const lastSeen = useRef<{ value: Value }>(null);
-  return useAppSelector(state => {
-    if (inView || !lastSeen.current) lastSeen.current = { value: select(state) };
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const subscriptions = [store.subscribe(listener), navigation.addListener('focus', listener)];
+      return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => {
+    if (navigation.isFocused() || !lastSeen.current) {
+      lastSeen.current = { value: select(store.getState()) };
+    }
     return lastSeen.current.value;
   });
 }

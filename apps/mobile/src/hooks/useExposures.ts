@@ -1,14 +1,17 @@
 import type { Item } from '@fudemichi/dictionary';
 import {
   EXPOSURE_FILTERS,
+  inDueOrder,
+  inTiers,
   itemKindOf,
-  orderExposures,
   type Encounter,
   type Exposure,
   type ExposureFilter,
   type RatedExposure,
 } from '@fudemichi/study';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
+import { SHORTLIST } from '../lib/firstItems';
 import { markExposed, saveExposures } from '../store/exposures';
 import { selectExposures } from '../store/learner';
 import { useFirstItems } from './dictionaryReads';
@@ -17,40 +20,47 @@ import { useNow } from './useNow';
 import { useProgressOf } from './useProgress';
 import { useToast } from './useToast';
 
+// Worked out once for all the screens that ask.
+const sharedDueOrder = lruMemoize(inDueOrder);
+const sharedTiers = lruMemoize(inTiers);
+
 /** In the order that they are practised in. */
 export function useExposures(filter: ExposureFilter): RatedExposure[] {
   const exposures = useSelectorWhileInView(selectExposures);
   const progressOf = useProgressOf();
   const now = useNow();
   const ordered = useMemo(
-    () => orderExposures(exposures, progressOf, now),
+    () => sharedTiers(sharedDueOrder(exposures), progressOf, now),
     [exposures, progressOf, now],
   );
   return useMemo(() => ordered.filter(EXPOSURE_FILTERS[filter]), [ordered, filter]);
 }
 
-/** Each kanji once, by the most pressing of its exposures. */
 export function useExposedKanji(except: Item[]): RatedExposure[] {
   const exposures = useExposures('all');
   return useMemo(() => {
-    const byKanji = new Map<string, RatedExposure>();
-    for (const rated of exposures) {
-      const id = rated.exposure.item_id;
-      if (itemKindOf(id) === 'char' && !byKanji.has(id)) byKanji.set(id, rated);
-    }
-    except.forEach(({ id }) => byKanji.delete(id));
-    return [...byKanji.values()];
+    const listed = new Set(except.map(item => item.id));
+    return exposures.filter(
+      ({ exposure: { item_id } }) => itemKindOf(item_id) === 'char' && !listed.has(item_id),
+    );
   }, [exposures, except]);
+}
+
+/** The first `count` items, each by the most pressing of its exposures. */
+function firstByItem(exposures: RatedExposure[], count: number): Map<string, RatedExposure> {
+  const byItem = new Map<string, RatedExposure>();
+  for (const rated of exposures) {
+    if (byItem.size === count) break;
+    if (!byItem.has(rated.exposure.item_id)) byItem.set(rated.exposure.item_id, rated);
+  }
+  return byItem;
 }
 
 export type ExposedItem = RatedExposure & { item: Item };
 
 /** The first `count` of these exposures, each with its item from the dictionary. */
 export function useExposedItems(exposures: RatedExposure[], count: number): ExposedItem[] {
-  const byItem = useMemo(
-    () => new Map(exposures.map(rated => [rated.exposure.item_id, rated])),
-    [exposures],
-  );
+  const byItem = useMemo(() => firstByItem(exposures, count + SHORTLIST), [exposures, count]);
   const { data: items = [] } = useFirstItems([...byItem.keys()], count);
   return items.flatMap(item => {
     const rated = byItem.get(item.id);

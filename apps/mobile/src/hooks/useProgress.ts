@@ -1,5 +1,7 @@
 import { fadingIds, strengthAt, type ProgressOf } from '@fudemichi/study';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
+import { SHORTLIST } from '../lib/firstItems';
 import { selectAllProgress, selectProgressOf } from '../store/learner';
 import { useSelectorWhileInView } from './useAppStore';
 import { useNow } from './useNow';
@@ -14,10 +16,13 @@ export function useStrengthOf(): (itemId: string) => number | null {
   return itemId => strengthAt(progressOf(itemId), now);
 }
 
+/** Worked out once for all the screens that ask. */
+const sharedFadingIds = lruMemoize(fadingIds);
+
 export function useFadingIds(): string[] {
   const rows = useSelectorWhileInView(selectAllProgress);
   const now = useNow();
-  return useMemo(() => fadingIds(rows, now), [rows, now]);
+  return useMemo(() => sharedFadingIds(rows, now, SHORTLIST), [rows, now]);
 }
 
 /** A dictionary update can give a word a new id. Its progress goes on under the one it has. */

@@ -22,11 +22,11 @@ export function useSessionSetup(
   { unitId, exposed }: Routes['SessionSetup'] = {},
 ): SessionSetup {
   const place = usePathPlace(paths, unitId);
-  const sources = useSessionSources(place, exposed ?? 'all');
+  const [size, setSize] = useSetting('session_size');
+  const sources = useSessionSources(place, exposed ?? 'all', size);
   const [key, choose] = useState<SourceKey | undefined>(unitId ? 'unit' : exposed && 'exposed');
   const chosen = sources.find(source => source.key === key) ?? sources[0];
 
-  const [size, setSize] = useSetting('session_size');
   const [, followPath] = useSetting('path_id');
   const progressOf = useProgressOf();
   const startSession = useStartSession();

@@ -4,9 +4,8 @@ import {
   type ExposureFilter,
   type Session,
 } from '@fudemichi/study';
-import { useMemo } from 'react';
 import { useFirstItems, useUnitExtras } from './dictionaryReads';
-import { useExposures } from './useExposures';
+import { useExposedItems, useExposures } from './useExposures';
 import { useNow } from './useNow';
 import type { PathPlace } from './usePathPlace';
 import { useFadingIds, useProgressOf } from './useProgress';
@@ -21,34 +20,32 @@ export interface SessionSource {
   itemIds: string[];
 }
 
-/** How many of the weakest items are looked through for one that has look-alikes. */
-const WEAKEST = 10;
-
 /** What a session could be made of now. A source with nothing in it is left out. */
 export function useSessionSources(
   { path, unit }: PathPlace,
   filter: ExposureFilter,
+  size: number,
 ): SessionSource[] {
   const progressOf = useProgressOf();
   const now = useNow();
-  const fadingIds = useFadingIds();
-  const exposures = useExposures(filter);
-  const exposedIds = useMemo(
-    () => [...new Set(exposures.map(({ exposure }) => exposure.item_id))],
-    [exposures],
-  );
+  const { data: fading = [] } = useFirstItems(useFadingIds(), size);
+  const exposed = useExposedItems(useExposures(filter), size);
   const { words = [], phrases = [] } = useUnitExtras(unit.id).data ?? {};
 
-  const atHandIds = [...fadingIds.slice(0, WEAKEST), ...unit.itemIds];
-  const atHand = useFirstItems(atHandIds, atHandIds.length).data ?? [];
-  const confusable = atHand
+  const { data: ofUnit = [] } = useFirstItems(unit.itemIds, unit.itemIds.length);
+  const confusable = [...fading, ...ofUnit]
     .filter(item => item.kind === 'char')
     .find(({ similarIds }) => similarIds.length > 0);
 
   const ordered = (ids: string[]): string[] => inPracticeOrder(ids, progressOf, now);
   const sources: SessionSource[] = [
-    { key: 'fading', source: 'fading', title: 'Fading', itemIds: fadingIds },
-    { key: 'exposed', source: 'exposed', title: 'Met elsewhere', itemIds: exposedIds },
+    { key: 'fading', source: 'fading', title: 'Fading', itemIds: fading.map(({ id }) => id) },
+    {
+      key: 'exposed',
+      source: 'exposed',
+      title: 'Met elsewhere',
+      itemIds: exposed.map(({ item }) => item.id),
+    },
     {
       key: 'unit',
       source: 'path',

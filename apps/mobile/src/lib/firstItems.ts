@@ -1,5 +1,8 @@
 import { findItems, type Database, type Item } from '@fudemichi/dictionary';
 
+/** How many ids stand ready for a list of a few dozen, since the dictionary may lack some. */
+export const SHORTLIST = 200;
+
 /**
  * The first `count` of these items that the dictionary has. Those that it lacks stay stored, but
  * hidden. Each keeps the id that it was asked by, which is the one that the learner's rows have.

@@ -1,7 +1,12 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Allowance } from '@fudemichi/study';
 
+/** "1,393". Hermes takes milliseconds over each `toLocaleString`. */
+export function inFigures(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  return `${inFigures(count)} ${count === 1 ? one : many}`;
 }
 
 export function percent(share: number): string {

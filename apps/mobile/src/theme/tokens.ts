@@ -145,6 +145,7 @@ export const glyphSizes = { inline: 32, row: 40, tile: 44, thumbnail: 64, page: 
 
 export const motion = {
   pressScale: 0.97,
+  glimpseMs: 50,
   quickMs: 120,
   calmMs: 260,
   verdictMs: 1200,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { EXPOSURE_FILTERS, orderExposures, SEEN_AT_UNKNOWN } from '..';
+import { EXPOSURE_FILTERS, inDueOrder, inTiers, SEEN_AT_UNKNOWN } from '..';
 import { daysAgo, exposureRow, fadingRow, NOON, progressAmong } from '../../test/rows';
 
 const LONG_AGO = daysAgo(30);
@@ -14,7 +14,7 @@ const ONE_OF_EACH = [
 ];
 
 const listed = (exposures, filter = 'all') =>
-  orderExposures(exposures, progressOf, NOON)
+  inTiers(inDueOrder(exposures), progressOf, NOON)
     .filter(EXPOSURE_FILTERS[filter])
     .map(({ exposure }) => exposure.item_id.slice(2));
 

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { fadingIds, isFading, millisUntilFading, strengthAt } from '..';
 import { fadingRow, NOON, progressRow } from '../../test/rows';
 
@@ -27,4 +28,14 @@ test('an item starts to fade when it was said to', () => {
 test('fading items are listed weakest first', () => {
   const rows = [fadingRow('k_一', 1), progressRow('k_二'), fadingRow('k_三', 5)];
   expect(fadingIds(rows, NOON)).toEqual(['k_三', 'k_一']);
+});
+
+test('the few weakest are the start of the whole list', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(20), { size: 'medium' }), fc.nat(5), (ages, extra) => {
+      const rows = ages.map((days, index) => fadingRow(`k_${index}`, days));
+      expect(fadingIds(rows, NOON, 1 + extra)).toEqual(fadingIds(rows, NOON).slice(0, 1 + extra));
+    }),
+    { seed: 1 },
+  );
 });

@@ -5,7 +5,7 @@ import { useCharacters } from '../../hooks/dictionaryReads';
 import { useProgressOf } from '../../hooks/useProgress';
 import { groupedBy } from '../../lib/lists';
 import { counted } from '../../lib/wording';
-import { Glyph } from '../drawing/Glyph';
+import { Glyph, type Shape } from '../drawing/Glyph';
 import { SmallMeter } from '../Meter';
 import { Row } from '../Row';
 import { Section } from '../Section';
@@ -16,10 +16,15 @@ const SERIES_TITLES = {
   school: 'Kanji by school year',
 };
 
-function PathRow({ path, onPress }: { path: Path; onPress(): void }): ReactNode {
+interface RowProps {
+  path: Path;
+  first: Shape | undefined;
+  onPress(): void;
+}
+
+function PathRow({ path, first = { literal: '', strokes: [] }, onPress }: RowProps): ReactNode {
   const itemIds = path.units.flatMap(unit => unit.itemIds);
   const { percent } = completionOf(itemIds, useProgressOf());
-  const [first = { literal: '', strokes: [] }] = useCharacters(literalOf(itemIds[0])).data ?? [];
   return (
     <Row
       leading={<Glyph shape={first} />}
@@ -38,10 +43,17 @@ export function PathList({
   paths: Path[];
   onOpen(pathId: string): void;
 }): ReactNode {
+  const firstOf = (path: Path): string => literalOf(path.units[0].itemIds[0]);
+  const { data: characters } = useCharacters(paths.map(firstOf).join(''));
   return groupedBy(paths, path => path.series).map(([series, members]) => (
     <Section key={series} title={SERIES_TITLES[series]}>
       {members.map(path => (
-        <PathRow key={path.id} path={path} onPress={() => onOpen(path.id)} />
+        <PathRow
+          key={path.id}
+          path={path}
+          first={characters?.find(({ literal }) => literal === firstOf(path))}
+          onPress={() => onOpen(path.id)}
+        />
       ))}
     </Section>
   ));

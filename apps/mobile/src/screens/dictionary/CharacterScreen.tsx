@@ -2,6 +2,7 @@ import type { CharacterPage } from '@fudemichi/dictionary';
 import { isKana } from '@fudemichi/japanese';
 import { similarGroupFor } from '@fudemichi/study';
 import type { ReactNode } from 'react';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { CharacterGrid } from '../../components/items/TileGrid';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
@@ -37,7 +38,9 @@ function CharacterBody({ page }: { page: CharacterPage }): ReactNode {
           </Section>
         )}
         <WordsSection title="Words" words={page.words} />
-        <PartsSection page={page} />
+        <BelowTheFold>
+          <PartsSection page={page} />
+        </BelowTheFold>
       </Scroll>
       {character.strokes.length > 0 && (
         <ItemActions itemId={character.id} encounters={encountersOf([], [character])} />

@@ -1,5 +1,6 @@
 import type { WordPage } from '@fudemichi/dictionary';
 import type { ReactNode } from 'react';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { FoldedSection } from '../../components/FoldedSection';
 import { CharacterGrid } from '../../components/items/TileGrid';
 import { Loaded } from '../../components/Loaded';
@@ -34,15 +35,17 @@ function WordBody({ page }: { page: WordPage }): ReactNode {
             <ExampleRow key={example.phrase.id} {...example} />
           ))}
         />
-        {page.kanji.length > 0 && (
-          <Section title="Kanji">
-            <CharacterGrid characters={page.kanji} />
-          </Section>
-        )}
-        {page.wordClass && <ConjugationsSection word={word.text} wordClass={page.wordClass} />}
-        <FormsSections page={page} />
-        <WordsSection title="Compounds and expressions" words={page.compounds} />
-        <WordsSection title="Related words" words={page.related} />
+        <BelowTheFold>
+          {page.kanji.length > 0 && (
+            <Section title="Kanji">
+              <CharacterGrid characters={page.kanji} />
+            </Section>
+          )}
+          {page.wordClass && <ConjugationsSection word={word.text} wordClass={page.wordClass} />}
+          <FormsSections page={page} />
+          <WordsSection title="Compounds and expressions" words={page.compounds} />
+          <WordsSection title="Related words" words={page.related} />
+        </BelowTheFold>
       </Scroll>
       <ItemActions itemId={word.id} encounters={encountersOf([word], page.kanji)} />
     </>

@@ -10,9 +10,10 @@ import { useMarkExposed } from '../../hooks/useExposures';
 import { keptEncounters } from '../../lib/encounters';
 import { encountersInWords } from '../../lib/exposureWording';
 import type { ScreenProps } from '../../navigation/routes';
+import { inFigures } from '../../lib/wording';
 import { CandidateList } from './components/CandidateList';
 
-const TOO_LONG = `That is over ${MAX_QUERY_LENGTH.toLocaleString('en')} characters. Paste a part at a time.`;
+const TOO_LONG = `That is over ${inFigures(MAX_QUERY_LENGTH)} characters. Paste a part at a time.`;
 
 export function AddExposureScreen({ route, navigation }: ScreenProps<'AddExposure'>): ReactNode {
   const [text, setText] = useState(route.params?.text ?? '');
@@ -50,7 +51,7 @@ export function AddExposureScreen({ route, navigation }: ScreenProps<'AddExposur
       <Footer>
         <Button
           label={kept.length > 0 ? `Add ${encountersInWords(kept)}` : 'Add'}
-          disabled={kept.length === 0}
+          disabled={kept.length === 0 || candidates.isPlaceholderData}
           onPress={add}
         />
       </Footer>

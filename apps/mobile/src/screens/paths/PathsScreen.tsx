@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { PathList } from '../../components/items/PathList';
 import { Loaded } from '../../components/Loaded';
 import { Scroll } from '../../components/Scroll';
@@ -15,9 +16,12 @@ export function PathsScreen(): ReactNode {
       <Loaded query={usePaths()}>
         {paths => (
           <Scroll>
-            <PathList paths={paths.filter(path => path.kind === 'kana')} onOpen={open} />
+            <PathList paths={paths.filter(path => path.series === 'kana')} onOpen={open} />
             <KanaChartRow />
-            <PathList paths={paths.filter(path => path.kind === 'kanji')} onOpen={open} />
+            <PathList paths={paths.filter(path => path.series === 'jlpt')} onOpen={open} />
+            <BelowTheFold>
+              <PathList paths={paths.filter(path => path.series === 'school')} onOpen={open} />
+            </BelowTheFold>
           </Scroll>
         )}
       </Loaded>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { Page } from '../../components/Page';
 import { Scroll } from '../../components/Scroll';
 import { AboutSection } from './components/AboutSection';
@@ -18,8 +19,10 @@ export function SettingsScreen(): ReactNode {
         <AppearanceSection />
         <AccountSection />
         <PurchaseSection />
-        <DataSection />
-        <AboutSection />
+        <BelowTheFold>
+          <DataSection />
+          <AboutSection />
+        </BelowTheFold>
       </Scroll>
     </Page>
   );

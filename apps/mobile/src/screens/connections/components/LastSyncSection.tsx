@@ -9,7 +9,7 @@ import { useNow } from '../../../hooks/useNow';
 import { lastSyncInWords } from '../../../lib/connectionWording';
 
 function CountRow({ count, ...row }: RowProps & { count: number }): ReactNode {
-  const figure = count.toLocaleString('en');
+  const figure = inFigures(count);
   return (
     <Row
       accessible

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Furigana } from '../../../components/Furigana';
 import { Tag } from '../../../components/Tag';
+import { inFigures } from '../../../lib/wording';
 import { ListenButton } from './ListenButton';
 import { Reading } from './Reading';
 import { Strength } from './Strength';
@@ -18,7 +19,7 @@ export function WordHead({ page, itemId }: { page: WordPage; itemId: string }): 
       </View>
       <View className="flex-row flex-wrap gap-2 pt-1">
         {word.common && <Tag label="Common" />}
-        {rank !== null && <Tag label={`Rank ${rank.toLocaleString('en')} in the examples`} />}
+        {rank !== null && <Tag label={`Rank ${inFigures(rank)} in the examples`} />}
       </View>
       <Strength itemId={itemId}>
         <ListenButton item={word} />

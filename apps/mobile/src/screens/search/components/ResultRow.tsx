@@ -28,7 +28,7 @@ function Characters({ characters }: { characters: Character[] }): ReactNode {
   return <FoldedSection title={titleFor(characters)} rows={rows} shownAtFirst={1} />;
 }
 
-export function ResultRow({ line, query }: { line: ResultLine; query: string }): ReactNode {
+export function ResultRow({ line }: { line: ResultLine }): ReactNode {
   const navigation = useNavigation();
   switch (line.kind) {
     case 'heading':
@@ -56,7 +56,7 @@ export function ResultRow({ line, query }: { line: ResultLine; query: string }):
           kind="plain"
           icon={PlusIcon}
           label="Add to Exposed"
-          onPress={() => navigation.navigate('AddExposure', { text: query })}
+          onPress={() => navigation.navigate('AddExposure', { text: line.text })}
         />
       );
     case 'characters':
