@@ -10,6 +10,8 @@ export function BrowserTimePicker({ time, label, onChange }: TimePickerProps): R
     color: roles[colorScheme].ink,
     background: roles[colorScheme].sunken,
     fontFamily: typeScale.strong.fontFamily,
+    fontSize: typeScale.strong.fontSize,
+    border: 0,
     minHeight: sizes.target,
     paddingInline: space[3],
     borderRadius: radii.field,

@@ -1,3 +1,5 @@
+@tailwind utilities;
+
 @font-face {
   font-family: PretendardJP-Regular;
   src: url('../../assets/fonts/PretendardJP-Regular.otf');
@@ -11,6 +13,10 @@
   src: url('../../assets/fonts/PretendardJP-Bold.otf');
 }
 
+body {
+  margin: 0;
+}
+
 #root {
   display: flex;
   height: 100dvh;
@@ -22,4 +28,10 @@
 input:focus,
 textarea:focus {
   outline: none;
+}
+
+/* A phone keeps a covered screen's layout. With none, a long list would draw all of its rows. */
+#root [style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
 }

@@ -5,7 +5,6 @@ import { installLearner } from '../learners/install';
 import { commonItemIds, largeLearner } from '../learners/largeLearner';
 import { sampleLearner } from '../learners/sampleLearner';
 import { memoryStorage } from '../standIns/memoryStorage';
-import '../../global.css';
 import './app.css';
 import { browserDevice } from './browserDevice';
 import { mount } from './mount';

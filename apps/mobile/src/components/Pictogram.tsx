@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../theme/colors';
 import { iconSizes, type ColorRole } from '../theme/tokens';
@@ -10,9 +10,11 @@ interface Props {
   tone?: ColorRole;
 }
 
-export function Pictogram({ icon: Icon, size = 'regular', tone = 'ink' }: Props): ReactNode {
-  return <Icon size={iconSizes[size]} color={useColors()[tone]} />;
-}
+export const Pictogram = memo(
+  ({ icon: Icon, size = 'regular', tone = 'ink' }: Props): ReactNode => {
+    return <Icon size={iconSizes[size]} color={useColors()[tone]} />;
+  },
+);
 
 /** Leads a row that stands among rows led by characters. */
 export function GlyphSizedPictogram({ icon }: Pick<Props, 'icon'>): ReactNode {

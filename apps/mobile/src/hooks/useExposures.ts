@@ -10,7 +10,7 @@ import {
   type RatedExposure,
 } from '@fudemichi/study';
 import { lruMemoize } from '@reduxjs/toolkit';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { SHORTLIST } from '../lib/firstItems';
 import { markExposed, saveExposures } from '../store/exposures';
 import { selectExposures } from '../store/learner';
@@ -27,8 +27,9 @@ const sharedTiers = lruMemoize(inTiers);
 /** In the order that they are practised in. */
 export function useExposures(filter: ExposureFilter): RatedExposure[] {
   const exposures = useSelectorWhileInView(selectExposures);
-  const progressOf = useProgressOf();
-  const now = useNow();
+  // Going through thousands again can wait until the screen is up.
+  const progressOf = useDeferredValue(useProgressOf());
+  const now = useDeferredValue(useNow());
   const ordered = useMemo(
     () => sharedTiers(sharedDueOrder(exposures), progressOf, now),
     [exposures, progressOf, now],

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Animated from 'react-native-reanimated';
 import { Path, type PathProps } from 'react-native-svg';
 import { useColors } from '../../theme/colors';
@@ -25,7 +25,7 @@ interface Props extends Pick<PathProps, 'opacity' | 'transform'> {
   weight?: Weight;
 }
 
-export function Line({ tone = 'ink', weight = 'ink', ...path }: Props): ReactNode {
+export const Line = memo(({ tone = 'ink', weight = 'ink', ...path }: Props): ReactNode => {
   const brush = useBrush(tone, weight);
   return path.d === '' ? null : <Path {...brush} {...path} />;
-}
+});

@@ -1,5 +1,5 @@
 import type { Character } from '@fudemichi/dictionary';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as SvgText } from 'react-native-svg';
 import { useColors } from '../../theme/colors';
 import { fonts, guideMarks } from '../../theme/tokens';
@@ -11,25 +11,37 @@ interface Props {
   size?: number;
 }
 
+interface NumberProps {
+  position: [x: number, y: number];
+  number: number;
+  size: number;
+  isNext: boolean;
+}
+
+const StrokeNumber = memo(({ position: [x, y], number, size, isNext }: NumberProps): ReactNode => {
+  const fill = useColors()[isNext ? 'accent' : 'soft-ink'];
+  return (
+    <SvgText x={x} y={y} fontFamily={fonts.semibold} fontSize={size} fill={fill}>
+      {number}
+    </SvgText>
+  );
+});
+
 export function StrokeNumbers({
   character,
   next = -1,
   size = guideMarks.number,
 }: Props): ReactNode {
-  const colors = useColors();
   return character.numberPositions.map(
-    ([x, y], index) =>
+    (position, index) =>
       index >= next && (
-        <SvgText
+        <StrokeNumber
           key={index}
-          x={x}
-          y={y}
-          fontFamily={fonts.semibold}
-          fontSize={size}
-          fill={index === next ? colors.accent : colors['soft-ink']}
-        >
-          {index + 1}
-        </SvgText>
+          position={position}
+          number={index + 1}
+          size={size}
+          isNext={index === next}
+        />
       ),
   );
 }

@@ -1,5 +1,5 @@
 import type { Character } from '@fudemichi/dictionary';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { meaningOf } from '../../lib/itemWording';
 import { Glyph } from '../drawing/Glyph';
@@ -40,15 +40,18 @@ export function Tile({ name, caption, chosen, onPress, children }: Props): React
   );
 }
 
-export function CharacterTile({ character }: { character: Character }): ReactNode {
-  const open = useOpenItem();
-  return (
-    <Tile
-      name={character.literal}
-      caption={meaningOf(character)}
-      onPress={() => open(character.id)}
-    >
-      <Glyph shape={character} size="tile" />
-    </Tile>
-  );
-}
+export const CharacterTile = memo(
+  ({ character }: { character: Character }): ReactNode => {
+    const open = useOpenItem();
+    return (
+      <Tile
+        name={character.literal}
+        caption={meaningOf(character)}
+        onPress={() => open(character.id)}
+      >
+        <Glyph shape={character} size="tile" />
+      </Tile>
+    );
+  },
+  (before, after) => before.character.id === after.character.id,
+);

@@ -1,5 +1,5 @@
 import type { Word } from '@fudemichi/dictionary';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Tag } from '../Tag';
 import { ItemRow } from './ItemRow';
 
@@ -9,15 +9,18 @@ interface Props {
   conjugation?: string | null;
 }
 
-export function WordRow({ word, conjugation }: Props): ReactNode {
-  if (conjugation) {
-    return (
-      <ItemRow
-        item={word}
-        detail={`Form: ${conjugation}`}
-        aside={<Tag label="conjugated form" tone="accent" />}
-      />
-    );
-  }
-  return <ItemRow item={word} aside={word.common && <Tag label="Common" />} />;
-}
+export const WordRow = memo(
+  ({ word, conjugation }: Props): ReactNode => {
+    if (conjugation) {
+      return (
+        <ItemRow
+          item={word}
+          detail={`Form: ${conjugation}`}
+          aside={<Tag label="conjugated form" tone="accent" />}
+        />
+      );
+    }
+    return <ItemRow item={word} aside={word.common && <Tag label="Common" />} />;
+  },
+  (before, after) => before.word.id === after.word.id && before.conjugation === after.conjugation,
+);

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { Loaded } from '../../components/Loaded';
 import { Scroll } from '../../components/Scroll';
 import { TabPage } from '../../components/TabPage';
@@ -24,8 +25,10 @@ export function HomeScreen(): ReactNode {
             <Greeting fading={items} />
             <StartCard />
             {items.length > 0 && <FadingSection items={items} />}
-            <MetElsewhereSection listedAbove={items} />
-            {paths && <PathSection paths={paths} />}
+            <BelowTheFold>
+              <MetElsewhereSection listedAbove={items} />
+              {paths && <PathSection paths={paths} />}
+            </BelowTheFold>
           </Scroll>
         )}
       </Loaded>

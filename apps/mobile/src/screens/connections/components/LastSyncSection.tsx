@@ -7,6 +7,7 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { lastSyncInWords } from '../../../lib/connectionWording';
+import { inFigures } from '../../../lib/wording';
 
 function CountRow({ count, ...row }: RowProps & { count: number }): ReactNode {
   const figure = inFigures(count);

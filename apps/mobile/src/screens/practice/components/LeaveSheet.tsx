@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 
 /** Asks before the close button, or Android's back button, ends the session. */
-export function LeaveSheet({ asks }: { asks: boolean }): ReactNode {
+export const LeaveSheet = memo(({ asks }: { asks: boolean }): ReactNode => {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(asks, ({ data }) => setLeaving(data.action));
@@ -26,4 +26,4 @@ export function LeaveSheet({ asks }: { asks: boolean }): ReactNode {
       <Button kind="plain" label="Leave" onPress={leave} />
     </Sheet>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { isFinished } from '@fudemichi/handwriting';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { WrittenByAiTag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
@@ -14,39 +14,48 @@ const READINGS_SHOWN = 2;
 /** A meaning longer than this is set smaller, to leave the canvas its room. */
 const SHORT_MEANING = 30;
 
-export function Prompt({ turn }: { turn: Turn }): ReactNode {
-  const { item, exampleWord } = turn.exercise;
-  const meaning = concealed(meaningOf(item, MEANINGS_SHOWN), turn);
-  return (
-    <View className="items-center gap-1">
-      {item.kind === 'phrase' && item.writtenByAi && <WrittenByAiTag />}
-      <Text
-        role="heading"
-        type={meaning.length > SHORT_MEANING ? 'strong' : 'headline'}
-        className="text-center"
-      >
-        {meaning}
-      </Text>
-      {item.kind === 'char' ? (
-        <Text japanese={item.type === 'kanji'} type="prose" tone="soft-ink" className="text-center">
-          {readingsOf(item, READINGS_SHOWN)}
+export const Prompt = memo(
+  ({ turn }: { turn: Turn }): ReactNode => {
+    const { item, exampleWord } = turn.exercise;
+    const meaning = concealed(meaningOf(item, MEANINGS_SHOWN), turn);
+    return (
+      <View className="items-center gap-1">
+        {item.kind === 'phrase' && item.writtenByAi && <WrittenByAiTag />}
+        <Text
+          role="heading"
+          type={meaning.length > SHORT_MEANING ? 'strong' : 'headline'}
+          className="text-center"
+        >
+          {meaning}
         </Text>
-      ) : (
-        <>
-          <SlotLine parts={item.furigana} slots={slotsOfItem(turn)} />
-          <Text tone="soft-ink" className="min-h-5 text-center">
-            {!isFinished(turn.writing) && cueFor(turn.blank.character)}
+        {item.kind === 'char' ? (
+          <Text
+            japanese={item.type === 'kanji'}
+            type="prose"
+            tone="soft-ink"
+            className="text-center"
+          >
+            {readingsOf(item, READINGS_SHOWN)}
           </Text>
-        </>
-      )}
-      {exampleWord && (
-        <View className="max-w-full flex-row flex-wrap items-end justify-center gap-x-2">
-          <SlotLine parts={exampleWord.furigana} slots={slotsOfExample(exampleWord.text, turn)} />
-          <Text tone="soft-ink" numberOfLines={2} className="shrink pb-1 text-center">
-            {concealed(meaningOf(exampleWord), turn)}
-          </Text>
-        </View>
-      )}
-    </View>
-  );
-}
+        ) : (
+          <>
+            <SlotLine parts={item.furigana} slots={slotsOfItem(turn)} />
+            <Text tone="soft-ink" className="min-h-5 text-center">
+              {!isFinished(turn.writing) && cueFor(turn.blank.character)}
+            </Text>
+          </>
+        )}
+        {exampleWord && (
+          <View className="max-w-full flex-row flex-wrap items-end justify-center gap-x-2">
+            <SlotLine parts={exampleWord.furigana} slots={slotsOfExample(exampleWord.text, turn)} />
+            <Text tone="soft-ink" numberOfLines={2} className="shrink pb-1 text-center">
+              {concealed(meaningOf(exampleWord), turn)}
+            </Text>
+          </View>
+        )}
+      </View>
+    );
+  },
+  // It changes with each character, not with each stroke.
+  (before, after) => before.turn.written === after.turn.written,
+);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { XIcon } from '../../../components/icons';
@@ -12,7 +12,7 @@ interface Props {
   total: number;
 }
 
-export function SessionBar({ position, answered, total }: Props): ReactNode {
+export const SessionBar = memo(({ position, answered, total }: Props): ReactNode => {
   const navigation = useNavigation();
   return (
     <View className="-ml-3 min-h-row flex-row items-center gap-2">
@@ -25,4 +25,4 @@ export function SessionBar({ position, answered, total }: Props): ReactNode {
       </Text>
     </View>
   );
-}
+});
