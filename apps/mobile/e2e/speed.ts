@@ -1,8 +1,9 @@
 /** Times the screens for a learner of ten times the usual size, on a CPU slowed four times. */
+import { percentile } from '../../../bench/percentile';
 import { test } from './support/fixtures';
 import { draw, launch, openTab, press, searchFor, strokesOf } from './support/learner';
 
-const CPU_SLOWDOWN = 4;
+const CPU_SLOWDOWN = Number(process.env.CPU_SLOWDOWN ?? 4);
 const QUIET_MS = 400;
 const LAUNCH_MS = 3000;
 
@@ -52,8 +53,7 @@ async function timed(page, action) {
 }
 
 function report(name, times) {
-  const sorted = [...times].sort((a, b) => a - b);
-  const at = share => sorted[Math.ceil(share * sorted.length) - 1].toFixed(0);
+  const at = share => Math.round(percentile(times, share));
   console.log(`${name}: median ${at(0.5)}, p95 ${at(0.95)}, worst ${at(1)} ms of ${times.length}`);
 }
 

@@ -24,18 +24,22 @@ export function exposureKey({ tool, item_id }: Pick<Exposure, 'tool' | 'item_id'
   return `${tool ?? 'manual'}:${item_id}`;
 }
 
-function dueSoonestThenSeenLast(a: Exposure, b: Exposure): number {
-  if (a.due_at !== b.due_at) {
-    if (a.due_at === null) return 1;
-    return b.due_at === null || a.due_at < b.due_at ? -1 : 1;
-  }
-  if (a.seen_at !== b.seen_at) return a.seen_at > b.seen_at ? -1 : 1;
-  return a.item_id < b.item_id ? -1 : 1;
-}
+const NEVER = Number.MAX_SAFE_INTEGER;
 
-/** The order within a tier, which time does not change. Removed exposures are left out. */
+/** The order within a tier: due soonest, then seen last. Removed exposures are left out. */
 export function inDueOrder(exposures: readonly Exposure[]): Exposure[] {
-  return exposures.filter(exposure => !exposure.removed).sort(dueSoonestThenSeenLast);
+  return exposures
+    .filter(exposure => !exposure.removed)
+    .map(exposure => ({
+      exposure,
+      due: exposure.due_at ? Date.parse(exposure.due_at) : NEVER,
+      seen: Date.parse(exposure.seen_at),
+    }))
+    .sort(
+      (a, b) =>
+        a.due - b.due || b.seen - a.seen || (a.exposure.item_id < b.exposure.item_id ? -1 : 1),
+    )
+    .map(({ exposure }) => exposure);
 }
 
 function tierOf({ missed, fading, recent }: RatedExposure): number {

@@ -6,10 +6,10 @@ export type Table<Row> = readonly Readonly<Record<string, Row>>[];
 
 const BUCKETS = 251;
 
+/** Keys share their beginnings, and two of their other characters spread them well enough. */
 function bucketOf(key: string): number {
-  let hash = 0;
-  for (let i = 0; i < key.length; i++) hash = (hash * 31 + key.charCodeAt(i)) % BUCKETS;
-  return hash;
+  const middle = key.charCodeAt(Math.floor(key.length / 2));
+  return (31 * middle + key.charCodeAt(key.length - 1)) % BUCKETS;
 }
 
 export function emptyTable<Row>(): Table<Row> {
