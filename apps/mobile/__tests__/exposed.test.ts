@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { choose, launch, openTab, press, type } from '../test/app';
 import { deviceWith, storedOn } from '../test/device';
-import { openWord } from '../test/journeys';
-import { daysAgo, exposureRow } from '../test/rows';
+import { openCharacter, openWord } from '../test/journeys';
+import { daysAgo, exposureRow, progressRow } from '../test/rows';
 
 const exposedIds = device =>
   storedOn(device)
@@ -39,6 +39,29 @@ describe('adding exposures with no account', () => {
     await press('火山', 'checkbox');
     await press('Add 1 word and 2 kanji');
     expect(exposedIds(device)).toContain('w_火山_かざん');
+  });
+
+  test('what is ticked in one search stays through the next', async () => {
+    const device = await paste('volcano');
+    await press('火山', 'checkbox');
+    await type('What did you meet?', 'station');
+    await press(/^駅,/, 'checkbox');
+    await press(/^Add \d/);
+    expect(exposedIds(device)).toEqual(['w_火山_かざん', 'k_火', 'k_山', 'k_駅']);
+  });
+
+  test('a word that was met in kana brings none of its kanji', async () => {
+    const device = await paste('ともだちと本をよみました');
+    await press(/^Add \d/);
+    expect(exposedIds(device)).toEqual(['w_本_ほん', 'k_本']);
+  });
+
+  test('marking a kanji again keeps the word that it was met in', async () => {
+    const exposures = [exposureRow('k_駅', { word_id: 'w_駅前_えきまえ' })];
+    const device = await launch(deviceWith({ exposures }));
+    await openCharacter('駅');
+    await press('Mark again');
+    expect(storedOn(device).exposures[0].word_id).toBe('w_駅前_えきまえ');
   });
 
   test('"Mark exposed" on a word remembers that its kanji were met in it', async () => {
@@ -95,4 +118,24 @@ describe('the Exposed tab', () => {
     await screen.findByLabelText('Writing canvas');
     expect(storedOn(device).sessions).toMatchObject([{ source: 'exposed', item_ids: ['k_持'] }]);
   });
+});
+
+test('one source can be seen whole and practised alone', async () => {
+  const fromAnki = [...'一二三四五六七'].map(kanji => exposureRow(`k_${kanji}`, { tool: 'anki' }));
+  const device = await launch(deviceWith({ exposures: [...fromAnki, exposureRow('k_旅')] }));
+  await openTab('Exposed');
+  await press('See all: Anki');
+  await press('Practice');
+  await press('Start');
+  await screen.findByLabelText('Writing canvas');
+  expect(new Set(storedOn(device).sessions[0].item_ids)).toEqual(
+    new Set(fromAnki.map(row => row.item_id)),
+  );
+});
+
+test('once every exposure is practised, Start offers the path again', async () => {
+  await launch(deviceWith({ exposures: [exposureRow('k_旅')], progress: [progressRow('k_旅')] }));
+  await press(/Start practice/);
+  await screen.findByRole('radio', { name: /Met elsewhere/ });
+  expect(screen.getByRole('radio', { name: /Kana Path/ })).toBeChecked();
 });

@@ -77,10 +77,13 @@ describe('the prompt', () => {
     expect(screen.getByRole('heading', { name: 'ji (di)' })).toBeOnTheScreen();
   });
 
-  test('uses the word that the kanji was met in', async () => {
-    const exposures = [exposureRow('k_待', { word_id: 'w_招待_しょうたい' })];
-    await practise([fadingAt(3, 'k_待')], { exposures });
-    expect(screen.getByLabelText('招〇')).toBeOnTheScreen();
+  test.each([
+    ['k_待', 'w_招待_しょうたい', '招〇'],
+    ['k_逢', 'w_会う_あう', '〇う'],
+    ['k_林', 'w_林檎_りんご', '〇檎'],
+  ])('for %s uses the word that it was met in, as it was spelt', async (id, word_id, blanked) => {
+    await practise([fadingAt(3, id)], { exposures: [exposureRow(id, { word_id })] });
+    expect(screen.getByLabelText(blanked)).toBeOnTheScreen();
   });
 
   test('can be listened to', async () => {
@@ -190,6 +193,13 @@ describe('look-alikes', () => {
     await practise([fadingAt(3, 'k_未')]);
     await write('末');
     expect(screen.getByLabelText(/You wrote 末/)).toBeOnTheScreen();
+  });
+
+  test('inside a word are compared, and then the word goes on', async () => {
+    await practise([fadingAt(3, 'w_未来_みらい')]);
+    await write('末');
+    await press('Next');
+    expect(screen.getByText('Now the kanji for “come”')).toBeOnTheScreen();
   });
 
   test('that were mixed up are offered together by Summary', async () => {

@@ -40,6 +40,8 @@ export function kanaRomaji(kana: string): string {
 /** What Practice asks for. No two kana of a script share a prompt. */
 export function kanaPrompt(literal: string): string {
   if (literal === 'ー') return 'long vowel mark';
+  if ('ゝヽ'.includes(literal)) return 'repeat mark';
+  if ('ゞヾ'.includes(literal)) return 'voiced repeat mark';
   const hiragana = toHiragana(literal);
   if (SMALL_KANA.includes(hiragana)) return `small ${kanaRomaji(hiragana)}`;
   return TWIN_PROMPTS[hiragana] ?? kanaRomaji(hiragana);

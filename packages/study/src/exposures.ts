@@ -17,6 +17,8 @@ export interface RatedExposure {
   fading: boolean;
   recent: boolean;
   due: boolean;
+  /** Written since it was last met, and not fading. */
+  practised: boolean;
 }
 
 /** There is one exposure for each item and tool. */
@@ -59,16 +61,27 @@ export function inTiers(
   const tiers: RatedExposure[][] = [[], [], [], []];
   for (const exposure of exposures) {
     const { source_status, wrong_at, seen_at, due_at, item_id } = exposure;
+    const progress = progressOf(item_id);
+    const fading = isFading(strengthAt(progress, now));
     const rated = {
       exposure,
       missed: source_status === 'wrong_recent' && (wrong_at ?? seen_at) > weekAgo,
-      fading: isFading(strengthAt(progressOf(item_id), now)),
+      fading,
       recent: seen_at > weekAgo,
       due: due_at !== null && due_at <= tomorrow,
+      practised: !fading && (progress?.last_reviewed ?? '') >= seen_at,
     };
     tiers[tierOf(rated)].push(rated);
   }
   return tiers.flat();
+}
+
+/** Writing does not move an exposure in the list, so every session would take the same ones. */
+export function unpractisedFirst(exposures: readonly RatedExposure[]): RatedExposure[] {
+  return [
+    ...exposures.filter(rated => !rated.practised),
+    ...exposures.filter(rated => rated.practised),
+  ];
 }
 
 export const EXPOSURE_FILTERS: Record<ExposureFilter, (rated: RatedExposure) => boolean> = {

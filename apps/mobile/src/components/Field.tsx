@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../theme/colors';
@@ -6,7 +6,7 @@ import { typeScale } from '../theme/tokens';
 import { Text } from './Text';
 
 /** Bare text entry in the app's type. It has no line height, which iOS would set off-centre. */
-export function Input(props: Omit<TextInputProps, 'style'>): ReactNode {
+export function Input(props: Omit<TextInputProps, 'style'> & { ref?: Ref<TextInput> }): ReactNode {
   const colors = useColors();
   const { fontFamily, fontSize } = typeScale.prose;
   return (

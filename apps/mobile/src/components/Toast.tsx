@@ -35,7 +35,7 @@ export function Toast(): ReactNode {
 
   return (
     <View
-      className="absolute min-h-target flex-row items-center gap-3 rounded-button bg-ink px-4"
+      className={`absolute min-h-target flex-row items-center gap-3 rounded-button bg-ink px-4 ${news.undo ? '' : 'pointer-events-none'}`}
       style={{ left: margin, right: margin, bottom: bottom + clearance }}
     >
       <Text role="alert" tone="page" className="flex-1 py-3">

@@ -8,6 +8,7 @@ import {
   type Exposure,
   type ExposureFilter,
   type RatedExposure,
+  type Tool,
 } from '@fudemichi/study';
 import { lruMemoize } from '@reduxjs/toolkit';
 import { useDeferredValue, useMemo } from 'react';
@@ -24,8 +25,14 @@ import { useToast } from './useToast';
 const sharedDueOrder = lruMemoize(inDueOrder);
 const sharedTiers = lruMemoize(inTiers);
 
-/** In the order that they are practised in. */
-export function useExposures(filter: ExposureFilter): RatedExposure[] {
+export interface ExposureChoice {
+  filter?: ExposureFilter;
+  /** One source alone. Null is what the learner added. */
+  tool?: Tool | null;
+}
+
+/** The most pressing first. */
+export function useExposures({ filter = 'all', tool }: ExposureChoice = {}): RatedExposure[] {
   const exposures = useSelectorWhileInView(selectExposures);
   // Going through thousands again can wait until the screen is up.
   const progressOf = useDeferredValue(useProgressOf());
@@ -34,11 +41,14 @@ export function useExposures(filter: ExposureFilter): RatedExposure[] {
     () => sharedTiers(sharedDueOrder(exposures), progressOf, now),
     [exposures, progressOf, now],
   );
-  return useMemo(() => ordered.filter(EXPOSURE_FILTERS[filter]), [ordered, filter]);
+  return useMemo(() => {
+    const passing = ordered.filter(EXPOSURE_FILTERS[filter]);
+    return tool === undefined ? passing : passing.filter(({ exposure }) => exposure.tool === tool);
+  }, [ordered, filter, tool]);
 }
 
 export function useExposedKanji(except: Item[]): RatedExposure[] {
-  const exposures = useExposures('all');
+  const exposures = useExposures();
   return useMemo(() => {
     const listed = new Set(except.map(item => item.id));
     return exposures.filter(

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { oneAtATime } from '../lib/turnTaking';
 import { renewReminder } from '../store/reminder';
@@ -28,8 +28,8 @@ export function useReminderUpkeep(): void {
 
   useOnOpen(refetch);
   useEffect(() => {
-    const renew = (): void => void inTurn(() => dispatch(renewReminder()));
-    renew();
+    const renew = (): Promise<void> => inTurn(() => dispatch(renewReminder()));
+    void renew();
     return lifecycle.onForeground(renew);
   }, [dispatch, lifecycle, inTurn, time, allowed]);
 }
@@ -47,22 +47,23 @@ export function useReminderSetting(): ReminderSetting {
   const { reminder } = useServices();
   const [time, setTime] = useSetting('reminder_time');
   const { data: allowed, refetch } = usePermission();
-  const [asking, setAsking] = useState(false);
+  const { mutate: askPermission, isPending: asking } = useMutation({
+    mutationFn: () => reminder.askPermission(),
+    onSettled: () => refetch(),
+    networkMode: 'always',
+  });
 
-  const askPermission = async (): Promise<void> => {
-    setAsking(true);
-    await reminder.askPermission();
-    await refetch();
-  };
+  // A backup can switch the reminder on too, on a device that has never been asked.
+  const isOn = time !== null;
+  useEffect(() => {
+    if (isOn) askPermission();
+  }, [isOn, askPermission]);
 
   return {
     time,
     setTime,
-    switchTo(on) {
-      setTime(on ? FIRST_TIME : null);
-      if (on) void askPermission().finally(() => setAsking(false));
-    },
-    blocked: time !== null && allowed === false && !asking,
+    switchTo: on => setTime(on ? FIRST_TIME : null),
+    blocked: isOn && allowed === false && !asking,
     openSystemSettings: () => reminder.openSystemSettings(),
   };
 }

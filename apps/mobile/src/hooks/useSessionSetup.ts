@@ -23,9 +23,10 @@ export function useSessionSetup(
 ): SessionSetup {
   const place = usePathPlace(paths, unitId);
   const [size, setSize] = useSetting('session_size');
-  const sources = useSessionSources(place, exposed ?? 'all', size);
+  const sources = useSessionSources(place, size, exposed);
   const [key, choose] = useState<SourceKey | undefined>(unitId ? 'unit' : exposed && 'exposed');
-  const chosen = sources.find(source => source.key === key) ?? sources[0];
+  const chosen =
+    sources.find(source => source.key === key) ?? sources.filter(source => !source.resting)[0];
 
   const [, followPath] = useSetting('path_id');
   const progressOf = useProgressOf();

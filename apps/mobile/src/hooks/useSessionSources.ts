@@ -1,11 +1,7 @@
-import {
-  inPracticeOrder,
-  similarGroupFor,
-  type ExposureFilter,
-  type Session,
-} from '@fudemichi/study';
+import { inPracticeOrder, similarGroupFor, unpractisedFirst, type Session } from '@fudemichi/study';
+import { useMemo } from 'react';
 import { useFirstItems, useUnitExtras } from './dictionaryReads';
-import { useExposedItems, useExposures } from './useExposures';
+import { useExposedItems, useExposures, type ExposureChoice } from './useExposures';
 import { useNow } from './useNow';
 import type { PathPlace } from './usePathPlace';
 import { useFadingIds, useProgressOf } from './useProgress';
@@ -18,18 +14,24 @@ export interface SessionSource {
   title: string;
   /** In the order that a session takes them. */
   itemIds: string[];
+  /** Nothing in it needs writing now, so it is not the one that is offered first. */
+  resting?: boolean;
 }
 
 /** What a session could be made of now. A source with nothing in it is left out. */
 export function useSessionSources(
   { path, unit }: PathPlace,
-  filter: ExposureFilter,
   size: number,
+  choice?: ExposureChoice,
 ): SessionSource[] {
   const progressOf = useProgressOf();
   const now = useNow();
   const { data: fading = [] } = useFirstItems(useFadingIds(), size);
-  const exposed = useExposedItems(useExposures(filter), size);
+  const exposures = useExposures(choice);
+  const exposed = useExposedItems(
+    useMemo(() => unpractisedFirst(exposures), [exposures]),
+    size,
+  );
   const { words = [], phrases = [] } = useUnitExtras(unit.id).data ?? {};
 
   const { data: ofUnit = [] } = useFirstItems(unit.itemIds, unit.itemIds.length);
@@ -45,6 +47,7 @@ export function useSessionSources(
       source: 'exposed',
       title: 'Met elsewhere',
       itemIds: exposed.map(({ item }) => item.id),
+      resting: exposed.every(({ practised }) => practised),
     },
     {
       key: 'unit',

@@ -1,5 +1,6 @@
 import {
   findCharacters,
+  findItems,
   MAX_QUERY_LENGTH,
   search,
   splitSentence,
@@ -14,6 +15,8 @@ import type { Encounter } from '@fudemichi/study';
 export interface Candidates {
   tooLong: boolean;
   words: Word[];
+  /** The words of a pasted text, as it spells them. */
+  asMet: Word[];
   /** The kanji to choose among. */
   kanji: Character[];
   /** The kanji that the words are written with. */
@@ -28,13 +31,17 @@ export function isWritableKanji({ type, strokes }: Character): boolean {
   return type === 'kanji' && strokes.length > 0;
 }
 
-/** Each word, and each kanji with the first of those words that it stands in. */
-export function encountersOf(words: readonly Word[], kanji: readonly Character[]): Encounter[] {
+/** Each word, and each kanji with the first word of `metIn` that it stands in. */
+export function encountersOf(
+  words: readonly Word[],
+  kanji: readonly Character[],
+  metIn = words,
+): Encounter[] {
   return [
     ...words.map(word => ({ itemId: word.id, wordId: null })),
     ...kanji.filter(isWritableKanji).map(({ id, literal }) => ({
       itemId: id,
-      wordId: words.find(word => word.text.includes(literal))?.id ?? null,
+      wordId: metIn.find(word => word.text.includes(literal))?.id ?? null,
     })),
   ];
 }
@@ -43,17 +50,28 @@ async function kanjiIn(db: Database, text: string): Promise<Character[]> {
   return (await findCharacters(db, text)).filter(isWritableKanji);
 }
 
-type Found = Pick<Candidates, 'words' | 'kanji' | 'suggestedIds'>;
+type Found = Pick<Candidates, 'words' | 'asMet' | 'kanji' | 'suggestedIds'>;
 
 async function fromJapanese(db: Database, text: string): Promise<Found> {
   const [chips, kanji] = await Promise.all([splitSentence(db, text), kanjiIn(db, text)]);
   // A word of one kana is a particle, which nobody wants to practise as a word.
-  const met = chips.flatMap(({ word }) =>
+  const asMet = chips.flatMap(({ word }) =>
     word && (word.text.length > 1 || hasKanji(word.text)) ? word : [],
   );
-  const words = [...new Map(met.map(word => [word.id, word])).values()];
-  const suggested = [...words.filter(word => hasKanji(word.text)), ...kanji];
-  return { words, kanji, suggestedIds: suggested.map(({ id }) => id) };
+  // A word is practised in its usual spelling, whose kanji the learner may never have seen.
+  const usual = await findItems(
+    db,
+    asMet.map(({ id }) => id),
+  );
+  const words = [...usual.values()].filter(item => item.kind === 'word');
+  const wasSeen = (word: Word): boolean =>
+    hasKanji(word.text) && [...word.text].filter(hasKanji).every(literal => text.includes(literal));
+  return {
+    words,
+    asMet,
+    kanji,
+    suggestedIds: [...words.filter(wasSeen), ...kanji].map(({ id }) => id),
+  };
 }
 
 async function fromSearch(db: Database, query: string): Promise<Found> {
@@ -62,6 +80,7 @@ async function fromSearch(db: Database, query: string): Promise<Found> {
   return {
     words: words.slice(0, MOST_SEARCH_RESULTS).map(hit => hit.word),
     kanji: characters.filter(isWritableKanji).slice(0, MOST_SEARCH_RESULTS),
+    asMet: [],
     suggestedIds: [],
   };
 }
@@ -77,7 +96,7 @@ export async function findCandidates(db: Database, typed: string): Promise<Candi
 
 /** A kept word brings its kanji, except those that the learner has unticked. */
 export function keptEncounters(
-  { words, kanji, wordKanji, suggestedIds }: Candidates,
+  { words, asMet, kanji, wordKanji, suggestedIds }: Candidates,
   choices: Readonly<Record<string, boolean>>,
 ): Encounter[] {
   const suggested = new Set(suggestedIds);
@@ -87,5 +106,5 @@ export function keptEncounters(
   const keptKanji = [...allKanji.values()].filter(
     ({ id, literal }) => choices[id] ?? (suggested.has(id) || keptText.includes(literal)),
   );
-  return encountersOf(keptWords, keptKanji);
+  return encountersOf(keptWords, keptKanji, [...asMet, ...keptWords]);
 }

@@ -2,11 +2,13 @@ import {
   findCharacters,
   findItems,
   promptWords,
+  wordPage,
   type Character,
   type Database,
   type Item,
   type Word,
 } from '@fudemichi/dictionary';
+import { furiganaAligner } from '@fudemichi/japanese';
 import { textOf } from './itemWording';
 
 /** One character to write. Punctuation, and characters with no strokes, have none. */
@@ -30,6 +32,18 @@ export interface Exercise {
 const hasStrokes = (item: Item | undefined): item is Character =>
   item?.kind === 'char' && item.strokes.length > 0;
 
+const alignByKana = furiganaAligner(() => []);
+
+/** 逢 is met in the word whose usual spelling is 会う. */
+async function speltWith(db: Database, word: Word, kanji: string): Promise<Word | null> {
+  if (word.text.includes(kanji)) return word;
+  const page = await wordPage(db, word.id);
+  const text = page?.otherSpellings.find(spelling => spelling.text.includes(kanji))?.text ?? '';
+  const reading = page?.readings.find(({ spellings }) => spellings.includes(text))?.text;
+  const furigana = reading && alignByKana(text, reading);
+  return furigana ? { ...word, text, reading, furigana } : null;
+}
+
 /** `metIn` gives, for a kanji's id, the id of the word that the learner met it in. */
 export async function loadExercises(
   db: Database,
@@ -38,7 +52,7 @@ export async function loadExercises(
 ): Promise<Exercise[]> {
   const items = await findItems(db, [...itemIds, ...Object.values(metIn)]);
   const asked = itemIds.flatMap(id => items.get(id) ?? []);
-  const [characters, commonWords] = await Promise.all([
+  const [characters, examples] = await Promise.all([
     findCharacters(db, asked.map(textOf).join('')),
     promptWords(db, asked.filter(hasStrokes).map(textOf)),
   ]);
@@ -58,12 +72,13 @@ export async function loadExercises(
       };
     });
 
-  const exampleFor = (item: Item): Word | null => {
-    if (item.kind !== 'char' || item.type !== 'kanji') return null;
-    const met = items.get(metIn[item.id]);
-    if (met?.kind === 'word' && met.text.includes(item.literal)) return met;
-    return commonWords.get(item.literal) ?? null;
-  };
+  for (const kanji of asked.filter(hasStrokes)) {
+    const met = items.get(metIn[kanji.id]);
+    const word = met?.kind === 'word' && (await speltWith(db, met, kanji.literal));
+    if (word) examples.set(kanji.literal, word);
+  }
+  const exampleFor = (item: Item): Word | null =>
+    (item.kind === 'char' && item.type === 'kanji' && examples.get(item.literal)) || null;
 
   return itemIds.flatMap(itemId => {
     const item = items.get(itemId);

@@ -15,7 +15,7 @@ export function scriptOf(character: Character): string {
 export function meaningOf(item: Item, most = 1): string {
   if (item.kind === 'phrase') return item.translation;
   if (item.kind === 'char' && item.type !== 'kanji') return kanaPrompt(item.literal);
-  return item.meanings.slice(0, most).join(', ');
+  return item.meanings.slice(0, most).join(', ') || 'no meaning listed';
 }
 
 /** The line under a character's meaning: a kanji's readings, or a kana's script. */

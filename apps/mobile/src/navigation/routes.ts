@@ -1,6 +1,7 @@
 import type { ExposureFilter, Tool } from '@fudemichi/study';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ExposureChoice } from '../hooks/useExposures';
 import type { Turn } from '../lib/turn';
 import type { SessionPlan } from '../store/practice';
 
@@ -17,7 +18,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Path: { pathId: string };
   KanaChart: undefined;
-  SessionSetup: { unitId?: string; exposed?: ExposureFilter } | undefined;
+  SessionSetup: { unitId?: string; exposed?: ExposureChoice } | undefined;
   Practice: SessionPlan;
   Summary: { turns: Turn[] };
   /** `then` is the session that the limit stopped. It begins after a purchase. */

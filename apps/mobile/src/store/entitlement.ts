@@ -75,9 +75,13 @@ export function lookForUnlock(): AppThunk<Promise<void>> {
 
 /** The store has announced a change: a pending purchase went through, or there was a refund. */
 export function followStoreChange(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { services }) =>
-    services.purchases.entitlement().then(
-      purchase => void dispatch(purchase ? grantUnlock(purchase) : purchaseRefunded()),
-      () => dispatch(verifyWithServer()),
-    );
+  return async (dispatch, _getState, { services }) => {
+    try {
+      const purchase = await services.purchases.entitlement();
+      if (purchase) dispatch(grantUnlock(purchase));
+      else dispatch(purchaseRefunded());
+    } catch {
+      // The store is asked again when the app is next opened.
+    }
+  };
 }

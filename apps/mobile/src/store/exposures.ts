@@ -56,7 +56,7 @@ export function markExposed(encounters: readonly Encounter[]): AppThunk<Exposure
       );
       const after = manualExposure(
         before?.id ?? services.newUuid(),
-        encounter,
+        { ...encounter, wordId: encounter.wordId ?? before?.word_id ?? null },
         services.clock.now(),
       );
       return { before: before ?? { ...after, removed: true }, after };

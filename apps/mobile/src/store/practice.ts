@@ -12,6 +12,7 @@ import {
 import { saveChanges, selectProgressOf } from './learner';
 import { sessionCounted } from './sessionsByDate';
 import type { AppState, AppThunk } from './store';
+import { toastHidden } from './toast';
 
 /** A session that is asked for: its turns in order. */
 export interface SessionPlan {
@@ -42,6 +43,8 @@ export function beginSession({ source, itemIds }: SessionPlan): AppThunk<OpenSes
       results: [],
       device: deviceKind,
     };
+    // A toast would lie over the canvas.
+    dispatch(toastHidden());
     dispatch(sessionCounted({ id: row.id, date: localDate(now, clock.timeZone()) }));
     dispatch(saveChanges({ sessions: [row] }));
     return { row, recordedIds: [] };

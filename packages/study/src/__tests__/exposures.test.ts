@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { EXPOSURE_FILTERS, inDueOrder, inTiers, SEEN_AT_UNKNOWN } from '..';
-import { daysAgo, exposureRow, fadingRow, NOON, progressAmong } from '../../test/rows';
+import { EXPOSURE_FILTERS, inDueOrder, inTiers, SEEN_AT_UNKNOWN, unpractisedFirst } from '..';
+import { daysAgo, exposureRow, fadingRow, NOON, progressAmong, progressRow } from '../../test/rows';
 
 const LONG_AGO = daysAgo(30);
 const progressOf = progressAmong([fadingRow('k_fading')]);
@@ -53,4 +53,14 @@ test('a mistake lapses after seven days, though the item was seen since', () => 
 
 test('a removed exposure is not listed', () => {
   expect(listed([exposureRow('k_a', { removed: true })])).toEqual([]);
+});
+
+test.each([
+  ['written since it was met', 'k_b', progressRow('k_a')],
+  ['met since it was written', 'k_a', { ...fadingRow('k_a', 5), stability_days: 30 }],
+  ['written since, but fading again', 'k_a', fadingRow('k_a', 2)],
+])('when k_a was %s, a session starts with %s', (_case, first, progress) => {
+  const exposures = ['k_a', 'k_b'].map(id => exposureRow(id, { seen_at: daysAgo(3) }));
+  const [rated] = unpractisedFirst(inTiers(exposures, progressAmong([progress]), NOON));
+  expect(rated.exposure.item_id).toBe(first);
 });

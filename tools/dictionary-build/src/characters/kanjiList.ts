@@ -41,7 +41,7 @@ function plainMeanings(meanings: string[]): string[] {
   const radicalNames = meanings.flatMap(
     meaning => /^(.+ radical)[^(]*\(n/.exec(meaning)?.[1] ?? [],
   );
-  return plain.length > 0 ? plain : radicalNames;
+  return [plain, radicalNames].find(some => some.length > 0) ?? meanings;
 }
 
 /** The JLPT lists leave out 172 jōyō kanji, among them 分 and 的. */

@@ -22,5 +22,5 @@ export const WordRow = memo(
     }
     return <ItemRow item={word} aside={word.common && <Tag label="Common" />} />;
   },
-  (before, after) => before.word.id === after.word.id && before.conjugation === after.conjugation,
+  (before, after) => JSON.stringify(before) === JSON.stringify(after),
 );

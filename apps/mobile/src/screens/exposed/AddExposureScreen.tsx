@@ -1,13 +1,12 @@
 import { MAX_QUERY_LENGTH } from '@fudemichi/dictionary';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Footer } from '../../components/Footer';
 import { Page } from '../../components/Page';
-import { useCandidates } from '../../hooks/dictionaryReads';
+import { useEncounters } from '../../hooks/useEncounters';
 import { useMarkExposed } from '../../hooks/useExposures';
-import { keptEncounters } from '../../lib/encounters';
 import { encountersInWords } from '../../lib/exposureWording';
 import type { ScreenProps } from '../../navigation/routes';
 import { inFigures } from '../../lib/wording';
@@ -16,10 +15,7 @@ import { CandidateList } from './components/CandidateList';
 const TOO_LONG = `That is over ${inFigures(MAX_QUERY_LENGTH)} characters. Paste a part at a time.`;
 
 export function AddExposureScreen({ route, navigation }: ScreenProps<'AddExposure'>): ReactNode {
-  const [text, setText] = useState(route.params?.text ?? '');
-  const [choices, setChoices] = useState<Record<string, boolean>>({});
-  const candidates = useCandidates(text);
-  const kept = candidates.data ? keptEncounters(candidates.data, choices) : [];
+  const { text, setText, candidates, kept, choose } = useEncounters(route.params?.text ?? '');
   const markExposed = useMarkExposed();
 
   const add = (): void => {
@@ -33,7 +29,7 @@ export function AddExposureScreen({ route, navigation }: ScreenProps<'AddExposur
         candidates={candidates}
         isBlank={text.trim() === ''}
         keptIds={new Set(kept.map(({ itemId }) => itemId))}
-        onChoose={(itemId, keep) => setChoices({ ...choices, [itemId]: keep })}
+        onChoose={choose}
         header={
           <View className="pt-5">
             <Field

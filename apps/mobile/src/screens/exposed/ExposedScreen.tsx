@@ -41,7 +41,7 @@ const WHEN_EMPTY: Record<ExposureFilter, { title: string; message: string }> = {
 export function ExposedScreen(): ReactNode {
   const navigation = useNavigation();
   const [filter, setFilter] = useState<ExposureFilter>('all');
-  const exposures = useExposures(filter);
+  const exposures = useExposures({ filter });
   const sources = useMemo(() => groupedBy(exposures, ({ exposure }) => exposure.tool), [exposures]);
   const isEmpty = exposures.length === 0;
 
@@ -69,7 +69,7 @@ export function ExposedScreen(): ReactNode {
           {!isEmpty && (
             <Button
               label="Practice"
-              onPress={() => navigation.navigate('SessionSetup', { exposed: filter })}
+              onPress={() => navigation.navigate('SessionSetup', { exposed: { filter } })}
             />
           )}
         </ButtonRow>

@@ -1,4 +1,6 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
 import { EyeIcon } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
@@ -10,16 +12,16 @@ import { RemovableExposure } from './components/RemovableExposure';
 
 const ITEMS_AT_FIRST = 60;
 
-export function ExposureSourceScreen({ route }: ScreenProps<'ExposureSource'>): ReactNode {
+export function ExposureSourceScreen({
+  route,
+  navigation,
+}: ScreenProps<'ExposureSource'>): ReactNode {
   const { tool, filter } = route.params;
-  const exposures = useExposures(filter);
-  const own = useMemo(
-    () => exposures.filter(({ exposure }) => exposure.tool === tool),
-    [exposures, tool],
-  );
+  const own = useExposures({ filter, tool });
   const [count, setCount] = useState(ITEMS_AT_FIRST);
+  const shown = useExposedItems(own, count);
   return (
-    <Page title={sourceName(tool)}>
+    <Page title={filter === 'all' ? sourceName(tool) : `${sourceName(tool)}: ${filter}`}>
       {own.length === 0 && (
         <Notice
           icon={EyeIcon}
@@ -28,12 +30,19 @@ export function ExposureSourceScreen({ route }: ScreenProps<'ExposureSource'>): 
         />
       )}
       <LongList
-        data={useExposedItems(own, count)}
+        data={shown}
         keyExtractor={({ item }) => item.id}
         getItemType={({ item }) => item.kind}
         renderItem={({ item: exposed }) => <RemovableExposure exposed={exposed} />}
-        onEndReached={() => setCount(2 * count)}
+        onEndReached={() => shown.length === count && setCount(2 * count)}
       />
+      <Footer>
+        <Button
+          label="Practice"
+          disabled={own.length === 0}
+          onPress={() => navigation.navigate('SessionSetup', { exposed: { filter, tool } })}
+        />
+      </Footer>
     </Page>
   );
 }

@@ -75,7 +75,11 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
                 onPress={() => navigation.navigate('SignIn')}
               />
             )}
-            <Button kind="plain" label="Skip for now" onPress={finish} />
+            {account ? (
+              <Button label="Continue" onPress={finish} />
+            ) : (
+              <Button kind="plain" label="Skip for now" onPress={finish} />
+            )}
           </ButtonRow>
         </View>
       </Scroll>

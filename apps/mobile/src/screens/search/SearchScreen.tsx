@@ -12,9 +12,9 @@ export function SearchScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const [drawing, setDrawing] = useState(false);
 
-  const toggleDrawing = (): void => {
+  const startDrawing = (): void => {
     Keyboard.dismiss();
-    setDrawing(!drawing);
+    setDrawing(true);
   };
   const addDrawn = (literal: string): void => {
     setQuery(query + literal);
@@ -29,7 +29,7 @@ export function SearchScreen(): ReactNode {
           onChange={setQuery}
           onFocus={() => setDrawing(false)}
           drawing={drawing}
-          onToggleDrawing={toggleDrawing}
+          onDraw={startDrawing}
         />
       }
     >
@@ -41,7 +41,7 @@ export function SearchScreen(): ReactNode {
             icon={SearchIcon}
             title="Look anything up"
             message="Type kana, kanji, romaji or English, or paste a sentence. It all works offline."
-            action={{ label: 'Draw a character', onPress: toggleDrawing }}
+            action={{ label: 'Draw a character', onPress: startDrawing }}
           />
         </Scroll>
       )}

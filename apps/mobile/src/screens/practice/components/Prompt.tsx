@@ -57,5 +57,6 @@ export const Prompt = memo(
     );
   },
   // It changes with each character, not with each stroke.
-  (before, after) => before.turn.written === after.turn.written,
+  ({ turn: before }, { turn: after }) =>
+    before.blank === after.blank && before.written === after.written,
 );

@@ -5,16 +5,31 @@ import { readFile } from 'node:fs/promises';
 import { beginSession, recordResult } from '../src/store/practice';
 import { openStore } from '../src/store/store';
 import { launch, press, returnToApp } from '../test/app';
-import { deviceWith, dictionary, storedOn } from '../test/device';
+import { deviceWith, dictionary, freshDevice, storedOn } from '../test/device';
 import { startPractice } from '../test/journeys';
 import { write } from '../test/pen';
 import { progressRow } from '../test/rows';
+import FORMAT_1 from '../test/storage-format-1.json';
 
 const fail = () => {
   throw new Error('Made to fail');
 };
 const storedValues = ({ storage }) => storage.keys().map(key => storage.get(key));
 const expectCrashReport = () => jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+test('a device stored in format 1 opens whole', () => {
+  const device = freshDevice();
+  for (const [key, record] of Object.entries(FORMAT_1))
+    device.storage.set(key, JSON.stringify(record));
+  const recordsUnder = pattern => Object.entries(FORMAT_1).filter(([key]) => pattern.test(key));
+  const rowsUnder = pattern => recordsUnder(pattern).map(([, row]) => row);
+  expect(storedOn(device)).toMatchObject({
+    ...Object.fromEntries(recordsUnder(/^(?!format)\w+$/)),
+    progress: rowsUnder(/^progress/),
+    exposures: rowsUnder(/^exposure/),
+    sessions: rowsUnder(/^session\//),
+  });
+});
 
 test('saving an answer writes as much with 5,000 items stored as with 20', () => {
   const bytesWrittenWith = count => {
