@@ -1,10 +1,14 @@
 import type { SignInReply, SignInRequest } from '@fudemichi/protocol';
+import { DAY_MS } from '@fudemichi/study';
 import { dropQueuedSyncs } from '../connections/connections';
 import type { Db } from '../database';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
-import { forgetCode, issueCode, redeemCode } from './codes';
+import { enforceLimit } from '../limits/rateLimit';
+import { forgetCode, issueCode, redeemCode, spendTry } from './codes';
 import { issueToken } from './tokens';
+
+const GUESSES_PER_ADDRESS = { name: 'guesses per address', max: 30, windowMs: DAY_MS };
 
 /** Never looks at the accounts, so neither its reply nor its timing tells who has one. */
 export async function mailCode(
@@ -25,22 +29,27 @@ async function findOrCreateAccount(db: Db, email: string): Promise<string> {
   return id;
 }
 
-export async function signIn(
-  { db, settings, now }: Dependencies,
-  request: SignInRequest,
-): Promise<SignInReply> {
-  const reply = await db.transaction().execute(async trx => {
-    // Throwing here would roll back the count of tries.
-    if (!(await redeemCode(trx, settings.SECRET_KEY, request, now()))) return null;
-    const accountId = await findOrCreateAccount(trx, request.email);
-    return { token: await issueToken(trx, accountId), account_id: accountId };
-  });
-  if (reply) return reply;
-  throw new ApiError(
+function wrongCode(): ApiError {
+  return new ApiError(
     400,
     'wrong_code',
     'That code is wrong or no longer works. Check it, or ask for a new one.',
   );
+}
+
+export async function signIn(
+  dependencies: Dependencies,
+  request: SignInRequest,
+): Promise<SignInReply> {
+  const { db, settings, now } = dependencies;
+  if (!(await spendTry(db, settings.SECRET_KEY, request.email, now()))) throw wrongCode();
+  // Only a guess that could be right counts, or anyone could lock an address out unnoticed.
+  await enforceLimit(dependencies, GUESSES_PER_ADDRESS, request.email);
+  return db.transaction().execute(async trx => {
+    if (!(await redeemCode(trx, settings.SECRET_KEY, request))) throw wrongCode();
+    const accountId = await findOrCreateAccount(trx, request.email);
+    return { token: await issueToken(trx, accountId), account_id: accountId };
+  });
 }
 
 /** Every table of an account's data refers to `accounts` and goes with it. */

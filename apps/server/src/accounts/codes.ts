@@ -1,6 +1,6 @@
 import { CODE_LENGTH, CODE_MINUTES, type SignInRequest } from '@fudemichi/protocol';
 import { MINUTE_MS } from '@fudemichi/study';
-import { randomInt, timingSafeEqual } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import type { Db, DbTransaction } from '../database';
 import { keyedHash } from '../keyedHash';
 
@@ -35,27 +35,33 @@ export async function forgetCode(db: Db, secretKey: Buffer, email: string): Prom
     .execute();
 }
 
-/**
- * Spends a try, and the code itself when it is right. Counting the try locks the row, so of two
- * requests with the right code the second waits and then finds none.
- */
-export async function redeemCode(
-  trx: DbTransaction,
+/** False when the address has no live code with a try left. */
+export async function spendTry(
+  db: Db,
   secretKey: Buffer,
-  { email, code }: SignInRequest,
+  email: string,
   now: number,
 ): Promise<boolean> {
-  const issued = await trx
+  const { numUpdatedRows } = await db
     .updateTable('sign_in_codes')
     .set({ tries: eb => eb('tries', '+', 1) })
     .where('email_hash', '=', keyedHash(secretKey, email))
     .where('tries', '<', TRIES_PER_CODE)
     .where('expires_at', '>', new Date(now))
-    .returning('code_hash')
     .executeTakeFirst();
-  if (!issued || !timingSafeEqual(issued.code_hash, keyedHash(secretKey, email, code))) {
-    return false;
-  }
-  await forgetCode(trx, secretKey, email);
-  return true;
+  return numUpdatedRows > 0;
+}
+
+/** Uses the code up if it is right. Of two requests with the right code, the second finds none. */
+export async function redeemCode(
+  trx: DbTransaction,
+  secretKey: Buffer,
+  { email, code }: SignInRequest,
+): Promise<boolean> {
+  const { numDeletedRows } = await trx
+    .deleteFrom('sign_in_codes')
+    .where('email_hash', '=', keyedHash(secretKey, email))
+    .where('code_hash', '=', keyedHash(secretKey, email, code))
+    .executeTakeFirst();
+  return numDeletedRows > 0;
 }

@@ -1,5 +1,5 @@
 import { codeRequestSchema, signInRequestSchema } from '@fudemichi/protocol';
-import { DAY_MS, MINUTE_MS } from '@fudemichi/study';
+import { MINUTE_MS } from '@fudemichi/study';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Dependencies } from '../dependencies';
 import { clientOf } from '../limits/client';
@@ -9,7 +9,6 @@ import { bearerTokenOf } from './guard';
 import { revokeToken } from './tokens';
 
 const CODES_PER_ADDRESS = { name: 'codes per address', max: 5, windowMs: 15 * MINUTE_MS };
-const GUESSES_PER_ADDRESS = { name: 'guesses per address', max: 30, windowMs: DAY_MS };
 // A whole class may sign in from one school's network.
 const CODES_PER_CLIENT = { name: 'codes per client', max: 60, windowMs: 15 * MINUTE_MS };
 const GUESSES_PER_CLIENT = { name: 'guesses per client', max: 120, windowMs: 15 * MINUTE_MS };
@@ -24,7 +23,6 @@ export const signInRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, dep
 
   app.post('/auth/verify', { schema: { body: signInRequestSchema } }, async request => {
     await enforceLimit(dependencies, GUESSES_PER_CLIENT, clientOf(request));
-    await enforceLimit(dependencies, GUESSES_PER_ADDRESS, request.body.email);
     return signIn(dependencies, request.body);
   });
 };

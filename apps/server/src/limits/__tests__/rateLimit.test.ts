@@ -31,10 +31,29 @@ async function countAllowed(times, send) {
 test.each([
   ['codes for an address', 5, '/auth/request', { email: 'learner@example.com' }],
   ['codes for a client', 60, '/auth/request', { from: CLIENT }],
-  ['guesses for an address', 30, '/auth/verify', { email: 'learner@example.com' }],
   ['guesses for a client', 120, '/auth/verify', { from: CLIENT }],
 ])('%s stop at %i, even when asked for all at once', async (_, max, url, sender) => {
   expect(await countAllowed(max + 3, () => post(url, sender))).toBe(max);
+});
+
+test('guesses at an address’s live codes stop at 30 in a day', async () => {
+  const email = newEmail();
+  let allowed = 0;
+
+  for (let codes = 0; codes < 8; codes += 1) {
+    server.passTime(15 * MINUTE_MS);
+    await post('/auth/request', { email });
+    allowed += await countAllowed(4, () => post('/auth/verify', { email }));
+  }
+
+  expect(allowed).toBe(30);
+});
+
+test('guesses while an address has no code do not lock it out', async () => {
+  const email = newEmail();
+  await countAllowed(31, () => post('/auth/verify', { email }));
+
+  await expect(server.signIn(email)).resolves.toMatchObject({ email });
 });
 
 describe('once an address has had its five codes', () => {
