@@ -16,7 +16,8 @@ const BAD_TOKEN_REASONS = [
 ];
 
 interface GoogleError {
-  response?: { data?: { error?: { errors?: { reason: string }[] } } };
+  code?: string | number;
+  response?: { status: number; data?: { error?: { errors?: { reason: string }[] } } };
 }
 
 export interface GooglePlay extends Store {
@@ -38,9 +39,17 @@ function judge(purchase: androidpublisher_v3.Schema$ProductPurchaseV2, token: st
   }
 }
 
-function blamesTheToken({ response }: GoogleError): boolean {
-  const faults = response?.data?.error?.errors ?? [];
-  return faults.some(({ reason }) => BAD_TOKEN_REASONS.includes(reason));
+function reasonsOf({ response }: GoogleError): string[] {
+  return (response?.data?.error?.errors ?? []).map(({ reason }) => reason);
+}
+
+function blamesTheToken(error: GoogleError): boolean {
+  return reasonsOf(error).some(reason => BAD_TOKEN_REASONS.includes(reason));
+}
+
+/** The error's message is left out: it may quote the URL, which holds the purchase token. */
+function safeToLog(error: GoogleError): object {
+  return { cause: error.code, status: error.response?.status, reasons: reasonsOf(error) };
 }
 
 export function connectToGooglePlay(
@@ -69,7 +78,7 @@ export function connectToGooglePlay(
       await purchases.products
         .acknowledge({ ...purchase, productId: UNLOCK_PRODUCT_ID })
         .catch(err => {
-          log.warn({ err }, 'Google Play did not take an acknowledgement');
+          log.warn(safeToLog(err), 'Google Play did not take an acknowledgement');
         });
     }
     return answer;
@@ -81,7 +90,7 @@ export function connectToGooglePlay(
         return await checkAndAcknowledge(token);
       } catch (err) {
         if (blamesTheToken(err as GoogleError)) return { status: 'refused', reason: 'not_genuine' };
-        log.warn({ err }, 'Google Play did not verify a purchase');
+        log.warn(safeToLog(err as GoogleError), 'Google Play did not verify a purchase');
         return { status: 'unverified', reason: 'store_unavailable' };
       }
     },

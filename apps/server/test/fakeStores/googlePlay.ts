@@ -14,8 +14,8 @@ export interface FakeGooglePlay {
   purchases: Map<string, androidpublisher_v3.Schema$ProductPurchaseV2>;
   /** The tokens of voided purchases. They are listed one to a page. */
   voided: string[];
-  /** While set, each request whose path holds `path` gets this reply. */
-  fault: { path: string; status: number; body: object } | null;
+  /** While set, each request whose path holds `path` gets this reply. With no status, it is cut off. */
+  fault: { path: string; status?: number; body?: object } | null;
   stop(): Promise<void>;
 }
 
@@ -37,8 +37,12 @@ export async function startFakeGooglePlay(): Promise<FakeGooglePlay> {
   const app = fastify();
   const play: FakeGooglePlay = {
     keyFile: newKeyFile(),
-    fetch(url, init) {
+    async fetch(url, init) {
       const { pathname, search } = new URL(String(url));
+      if (play.fault && !play.fault.status && pathname.includes(play.fault.path)) {
+        // In the words of node-fetch, which Google's library uses.
+        throw new Error(`request to ${url} failed, reason: socket hang up`);
+      }
       return fetch(`${app.listeningOrigin}${pathname}${search}`, init);
     },
     purchases: new Map(),
@@ -51,7 +55,7 @@ export async function startFakeGooglePlay(): Promise<FakeGooglePlay> {
   app.addHook('onRequest', async ({ url, headers }, reply) => {
     const signedIn = url === '/token' || headers.authorization === `Bearer ${ACCESS_TOKEN}`;
     if (!signedIn) await reply.code(401).send(googleError(401, 'authError').body);
-    else if (play.fault && url.includes(play.fault.path)) {
+    else if (play.fault?.status && url.includes(play.fault.path)) {
       await reply.code(play.fault.status).send(play.fault.body);
     }
   });

@@ -91,3 +91,15 @@ test.each([
 
   expect(await verify(buy())).toEqual({ status: 'unverified', reason: 'store_unavailable' });
 });
+
+test.each(['/productsv2', ':acknowledge'])(
+  'a network error on %s does not log the token',
+  async path => {
+    play.fault = { path };
+    const token = buy();
+
+    await verify(token);
+
+    expect(server.logLines.join('')).not.toContain(token);
+  },
+);
