@@ -18,6 +18,16 @@ import type { Settings } from './settings';
 /** A route that takes more says so itself. */
 const BODY_LIMIT_BYTES = 64 * 1024;
 
+/** Many HTTP clients name JSON on every request, even on one with no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+}
+
 function buildServer(dependencies: Dependencies): FastifyInstance {
   const log: FastifyBaseLogger = dependencies.log;
   const app = fastify({
@@ -26,6 +36,7 @@ function buildServer(dependencies: Dependencies): FastifyInstance {
     bodyLimit: BODY_LIMIT_BYTES,
     frameworkErrors: replyWithError,
   });
+  acceptEmptyJson(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {

@@ -25,10 +25,15 @@ export const pullReplySchema = rowsSchema.extend({
   server_time: momentSchema,
 });
 
+const sentExposureSchema = exposureSchema
+  .partial({ updated_at: true })
+  .transform(row => ({ ...row, updated_at: row.updated_at ?? row.seen_at }));
+
 /** Strict, because rows under a misspelt name would be acknowledged and not stored. */
 export const pushRequestSchema = z
   .strictObject({
     ...rowsSchema.shape,
+    exposures: z.array(sentExposureSchema).default([]),
     /** How far the device has pulled. */
     since: cursorSchema.default(FIRST_CURSOR),
     /** The rows grew apart from the account's, so more answers win instead of the later time. */

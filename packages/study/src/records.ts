@@ -6,7 +6,9 @@ export const MAX_SESSION_SIZE = 30;
 /** Accepts any ISO 8601 moment and gives it in the one form that sorts as text. */
 export const momentSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite(text => new Date(text).toISOString());
+  .overwrite(text => new Date(text).toISOString())
+  // A zone can carry a moment past the year 9999, which has no such form.
+  .regex(/^\d{4}-/, 'A time must fall within the years 0000 to 9999 in UTC');
 
 export const itemIdSchema = z
   .string()

@@ -51,6 +51,17 @@ test.each([
   expect([reply.statusCode, reply.json()]).toEqual([status, { code, message: expect.any(String) }]);
 });
 
+test.each([
+  ['DELETE', '/me', 204],
+  ['POST', '/connections/jpdb/sync', 404],
+  ['PUT', '/progress', 400],
+])('%s %s takes an empty JSON body as no body, and answers %i', async (method, url, status) => {
+  const { token } = await server.signIn();
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+
+  expect((await server.app.inject({ method, url, headers })).statusCode).toBe(status);
+});
+
 test('a reply may not be cached', async () => {
   const reply = await (await server.signIn()).send('GET', '/progress');
 

@@ -1,4 +1,4 @@
-import { type Exposure, exposureKey, type Tool } from '@fudemichi/study';
+import { type Exposure, exposureKey, exposureSchema, type Tool } from '@fudemichi/study';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Db, DbTransaction } from '../database';
 import { lockRows, saveRows } from './rows';
@@ -42,7 +42,9 @@ export async function reviseToolExposures(
 ): Promise<void> {
   const locked = await lockRows(trx, accountId);
   const stored = await selectToolExposures(trx, accountId, tool).execute();
-  for (const exposures of inBatches(revise(stored.map(row => row.body)))) {
+  for (const batch of inBatches(revise(stored.map(row => row.body)))) {
+    // One row that devices cannot read would fail every later pull.
+    const exposures = batch.map(row => exposureSchema.parse(row));
     locked.cursor = await saveRows(locked, { progress: [], exposures, sessions: [] });
   }
 }

@@ -156,6 +156,22 @@ describe('exposures', () => {
     expect((await pull()).exposures).toEqual([fromTool, addedAgain]);
   });
 
+  test('one sent with no updated_at takes its seen_at', async () => {
+    await push({ exposures: [anExposure({ seen_at: TUESDAY, updated_at: undefined })] });
+
+    expect((await pull()).exposures).toMatchObject([{ updated_at: TUESDAY }]);
+  });
+
+  test.each(['9999-12-31T23:59:59-05:00', '0000-01-01T00:00:00+09:00'])(
+    'one due at %s, which no device could pull, is refused',
+    async due_at => {
+      expect(await push({ exposures: [anExposure({ due_at })] })).toEqual({
+        code: 'bad_request',
+        message: expect.stringContaining('due_at'),
+      });
+    },
+  );
+
   test('a removal is handed on as a row marked removed', async () => {
     await push({ exposures: [fromTool] });
 
