@@ -50,6 +50,13 @@ test.each([
     'Anki’s settings, saved again by a spreadsheet',
     '#separator:tab;;\n#deck column:1;;\n初級;学校;校舎\n中級;先生;教師',
   ],
+  ['a kanji table’s headings', '漢字,音読み,訓読み,画数\n学校,,,18\n先生,,,11'],
+  ['numbered rows', 'No.,単語\n1,学校\n2,先生'],
+  ['a card’s sides as headings', '表面,裏面\n学校,school\n先生,teacher'],
+  [
+    'a title and a header for each lesson',
+    '第1課\n単語,意味\n学校,school\n第2課\n単語,意味\n先生,teacher',
+  ],
   ['words on one line', '学校, 先生'],
   ['a meaning after a dash', '学校 - school\n先生 - teacher, doctor'],
   ['the reading first', 'がっこう,学校,school\nせんせい,先生,teacher'],
@@ -74,9 +81,42 @@ test.each([
   ['言葉,word\n先生,teacher', '言葉'],
   ['漢字,かんじ,kanji\n先生,せんせい,teacher', '漢字'],
   ['日本語\n先生', '日本語'],
+  ['英単語\n先生', '英単語'],
+  ['ジャーナリスト\n先生', 'ジャーナリスト'],
+  ['第一の課題\n先生', '第一の課題'],
+  ['漢字,かんじ,Chinese character\n先生,せんせい,teacher', '漢字'],
   ['学校,\n先生,teacher', '学校'],
 ])('the first word of %j is not taken for a heading', async (text, first) => {
   expect(await wordsIn(text)).toEqual([first, '先生']);
+});
+
+test.each(['、', ',', ' ', ''])('a long line joined by %j is read to its end', async separator => {
+  const kanji = Array.from({ length: 6000 }, (_, index) => String.fromCodePoint(0x4e00 + index));
+
+  expect(await wordsIn(kanji.join(separator))).toEqual(kanji);
+});
+
+test.each([
+  '学校,先生,学生\n電車',
+  'Word,Word\n学校,先生\n学生,電車',
+  '単語,意味,単語,意味\n学校,school,先生,teacher\n学生,student,電車,train',
+  '学校,school,,先生,teacher\n学生,student,,電車,train',
+])('entries set side by side are all read from %j', async text => {
+  expect(await wordsIn(text)).toEqual(['学校', '先生', '学生', '電車']);
+});
+
+test('a second column that may be words or definitions is left out with a notice', async () => {
+  expect(await read('学校,校舎\n先生,教師')).toMatchObject({
+    studied: [{ text: '学校' }, { text: '先生' }],
+    notice: expect.stringContaining('only the first'),
+  });
+});
+
+test('a quoted cell may have an example and a comma on its second line', async () => {
+  expect(await wordsIn('会う,"to meet\n友達に会う, to meet a friend"\n青,blue')).toEqual([
+    '会う',
+    '青',
+  ]);
 });
 
 test('two spellings on one line do not cut a list of one column in two', async () => {
@@ -95,6 +135,12 @@ test.each([
   ['Shift JIS', Buffer.from('8a778d5a', 'hex'), 'not UTF-8'],
   ['UTF-16', Buffer.from('\ufeff学校', 'utf16le'), 'not UTF-8'],
   ['an open quotation mark', '学校,school\n先生,"teacher\n青,blue', 'Row 2 opens a quotation mark'],
+  [
+    'ditto marks between tabs',
+    '会う\tmeet\n逢う\t"\n見る\tsee\n観る\t"',
+    'Row 2 opens a quotation mark',
+  ],
+  ['ditto marks between commas', '会う,meet\n逢う,"\n遭う,"', 'Row 2 opens a quotation mark'],
   ['too many rows', '学\n'.repeat(200_001), 'over 200,000 entries'],
 ])('a list with %s is refused with its cause', async (_, contents, cause) => {
   await expect(read(contents)).rejects.toThrow(cause);

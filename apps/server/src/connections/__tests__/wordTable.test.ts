@@ -35,3 +35,29 @@ test('a word in a deck of kanji stays a word', () => {
 
   expect(terms.slice(-2).map(({ kind }) => kind)).toEqual(['kanji', 'text']);
 });
+
+test.each([
+  ['Word|Meaning|Sentence', 'パン|bread|パンを買う'],
+  ['Front|Source', 'パン|教科書'],
+])('a word in kana does not lose to the kanji beside it among the fields %s', (names, note) => {
+  expect(termsIn(names, note)).toMatchObject([{ text: 'パン' }]);
+});
+
+test('a deck of sentences is not read from the short notes that some of them have', () => {
+  const terms = termsIn(
+    'Front|Back',
+    '駅まで歩いて十分かかります|not 走る',
+    '昨日は友達と映画を見ました|',
+  );
+
+  expect(terms.map(({ text }) => text)).toEqual([
+    '駅まで歩いて十分かかります',
+    '昨日は友達と映画を見ました',
+  ]);
+});
+
+test('a cloze marks the field that is studied', () => {
+  expect(termsIn('Text|Back', '駅まで{{c1::歩いて}}十分かかります|動詞')).toMatchObject([
+    { text: '駅まで歩いて十分かかります' },
+  ]);
+});

@@ -1,6 +1,6 @@
 /** Finds the words in one field of a card, or one cell of a list. */
-import { hasJapanese, hasKanji, isKana } from '@fudemichi/japanese';
-import { Parser } from 'htmlparser2';
+import { hasJapanese, hasKanji, isKana, isKatakana } from '@fudemichi/japanese';
+import { japaneseLine, japaneseRuns } from './cellLine';
 
 export interface Headword {
   text: string;
@@ -8,72 +8,58 @@ export interface Headword {
   reading?: string;
 }
 
-/** A word or a sentence fits well within these. A pasted dictionary entry need not be read out. */
-const MAX_MARKUP_LENGTH = 5000;
-const MAX_LINE_LENGTH = 300;
-
-const HIDDEN_TAGS = new Set(['rp', 'style', 'script']);
-const LINE_TAGS = new Set(['br', 'div', 'p', 'li', 'tr', 'hr']);
-
-const SOUND = /\[sound:[^\]]*\]/g;
-/** The parts of `{{c1::text::hint}}` around its text. */
-const CLOZE_MARKS = /\{\{c[\d,]+::|(::[^{}]*)?\}\}/g;
-/** Zero-width spaces, and the selectors that choose a kanji's glyph. */
-const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 /** `読[よ]み 切[き]る` or `食(た)べる`. A space before the kanji only marks where they start. */
-const FURIGANA = / ?([\p{Script=Han}ヶ\d]+)(?:\[([^\]\p{Script=Han}]*)\]|\(([ぁ-ゖァ-ー]+)\))/gu;
-const NOT_PART_OF_A_WORD = /[^\p{Letter}\p{Number}]+/u;
+const FURIGANA =
+  / ?(?<![\p{sc=Han}ヶ\d])([\p{sc=Han}ヶ\d]+)(?:\[([^[\]\p{sc=Han}]*)\]|\(([ぁ-ゖァ-ー]+)\))/gu;
+const BRACKETS = /[([【〔][^()[\]【】〔〕]*[)\]】〕]/g;
+/** The さむい of `さむい (寒い)`. */
+const KANA_BEFORE_ITS_SPELLING = /(?<![ぁ-ー])[ぁ-ー]+(?= *[([【〔] *[ぁ-ー]*\p{sc=Han})/gu;
+/** As textbooks shorten them: 名, な形, 他動詞, 自五, 動II. */
+const PART_OF_SPEECH =
+  /^(?:(?:[いなイナ]?形容?|[名動副助自他]|接続|感動|連体|代名)詞?(?:[五一]段?|サ変?|する)?[I\d]*)+$/;
+/** The everyday words that one of those short forms also spells. */
+const SPELLED_LIKE_A_PART_OF_SPEECH = /^(な\W+名|ほか\W+他|かたち\W+形)\W*$/;
+const SENTENCE_END = /[。!?]/;
+const COMMA = /[、,]/;
 
-function withoutHtml(html: string): string {
-  let text = '';
-  let hidden = false;
-  const parser = new Parser({
-    onopentagname(tag) {
-      hidden ||= HIDDEN_TAGS.has(tag);
-      if (LINE_TAGS.has(tag)) text += '\n';
-      // Ruby is rewritten as Anki's bracket furigana, so that one rule reads both.
-      if (tag === 'rt') text += '[';
-    },
-    ontext(chunk) {
-      if (!hidden) text += chunk;
-    },
-    onclosetag(tag) {
-      if (HIDDEN_TAGS.has(tag)) hidden = false;
-      if (LINE_TAGS.has(tag)) text += '\n';
-      if (tag === 'rt') text += ']';
-    },
-  });
-  parser.end(html);
-  return text;
+function withoutPartsOfSpeech(line: string): string {
+  if (SPELLED_LIKE_A_PART_OF_SPEECH.test(line)) return line;
+  const rest = line.replace(BRACKETS, note =>
+    hasKanji(note) && japaneseRuns(note).every(run => PART_OF_SPEECH.test(run)) ? ' ' : note,
+  );
+  // In `noun (名詞)` there is no other word for it to describe.
+  return hasJapanese(rest) ? rest : line;
 }
 
-/** The first line with Japanese in it, as plain text. Notes and examples stand below the word. */
-export function japaneseLine(cell: string): string {
-  const plain = withoutHtml(cell.slice(0, MAX_MARKUP_LENGTH))
-    .replace(SOUND, '')
-    .replace(CLOZE_MARKS, '')
-    .replace(INVISIBLE, '')
-    .normalize('NFKC');
-  const [first = '', second = ''] = plain.split('\n').filter(hasJapanese);
-  // A spelling is no longer than the reading above it, and an example is.
-  const isReadingAbove =
-    !hasKanji(first) && hasKanji(second) && second.trim().length <= first.length;
-  return (isReadingAbove ? `${first};${second}` : first).slice(0, MAX_LINE_LENGTH);
+/** `猫、犬、りんご` is a list. `上手 じょうず` is one word and its reading. */
+function isList(line: string): boolean {
+  const runs = japaneseRuns(line);
+  if (runs.filter(hasKanji).length > 1) return true;
+  const hasCommasThroughout = line.split(COMMA).filter(hasJapanese).length === runs.length;
+  return hasCommasThroughout && runs.length > (runs.some(isKatakana) ? 1 : 2);
 }
 
-function japaneseRuns(line: string): string[] {
-  return line.split(NOT_PART_OF_A_WORD).filter(hasJapanese);
+/** The kana that is a word itself: not a reading, an ending in brackets or a part of a sentence. */
+function wordsInKana(line: string): Set<string> {
+  const outside = line.replace(KANA_BEFORE_ITS_SPELLING, '').replace(BRACKETS, ' ');
+  if (!hasKanji(line)) return new Set(japaneseRuns(hasJapanese(outside) ? outside : line));
+  if (SENTENCE_END.test(line) || !isList(outside)) return new Set();
+  // One kana between words is a particle: 「犬」と「猫」.
+  return new Set(japaneseRuns(outside).filter(run => run.length > 1));
 }
 
-/** `足; 脚` is two words. Kana beside kanji is their reading, as in `さむい (寒い)`. */
-export function headwordsIn(cell: string): Headword[] {
-  const line = japaneseLine(cell);
-  const written = japaneseRuns(line.replace(FURIGANA, '$1'));
-  if (!written.some(hasKanji)) return written.map(text => ({ text }));
-
+export function headwordsIn(cell = ''): Headword[] {
+  const line = withoutPartsOfSpeech(japaneseLine(cell));
+  const written = line.replace(FURIGANA, '$1');
+  const runs = japaneseRuns(written);
   const spoken = japaneseRuns(line.replace(FURIGANA, '$2$3'));
-  const beside = written.find(isKana);
-  return written
-    .map((text, index) => ({ text, reading: isKana(spoken[index] ?? '') ? spoken[index] : beside }))
-    .filter(({ text }) => hasKanji(text));
+  const inKana = wordsInKana(written);
+  const isReading = (run = ''): boolean => isKana(run) && !inKana.has(run);
+  const firstReading = runs.find(isReading);
+
+  return runs.flatMap((text, index): Headword[] => {
+    if (!hasKanji(text)) return inKana.has(text) ? [{ text }] : [];
+    if (isKana(spoken[index] ?? '')) return [{ text, reading: spoken[index] }];
+    return [{ text, reading: isReading(runs[index + 1]) ? runs[index + 1] : firstReading }];
+  });
 }

@@ -1,17 +1,29 @@
-/** Tells a list's words from the title and the column headings that may stand above them. */
-import { hasJapanese, hasKanji } from '@fudemichi/japanese';
-import { japaneseLine } from './cellText';
+/** Tells a list's words from its titles and its column headings. */
+import { hasJapanese } from '@fudemichi/japanese';
+import { japaneseLine, japaneseRuns } from './cellLine';
 import { roleOf } from './columnNames';
+import { share } from './columns';
 
 type Row = string[];
 
+export interface List {
+  /** Empty when the columns have no names. */
+  names: Row;
+  rows: Row[];
+}
+
 const MAX_HEADING_ROWS = 10;
-/** A title gives itself away in a list of one column: "N5 words", 単語リスト, 第3課. */
-const TITLE =
-  /^#|^(単語|語彙)$|.(リスト|一覧|単語|語彙)|単語帳.|第.+課|^\W*(jlpt|n[1-5]|lesson|chapter)\b/i;
+const MAX_TITLE_WORDS = 3;
+/** A title says that it heads a list, or whose words follow. 英単語 and ジャーナリスト do neither. */
+const TITLES = [
+  /(単語|語彙|漢字|言葉|詞|の) ?リスト(?![ぁ-ゖ])|\p{sc=Han}の?一覧(?![ぁ-ゖ])|^単語帳 ?\d/u,
+  /(jlpt|\bn[1-5]|(lesson|chapter) ?\d+|第.{1,3}課) ?の?(単語|語彙|漢字|言葉|.{1,3}詞)/i,
+  /..の(単語帳?|語彙)$/,
+];
+const HEADING_OF_ONE_COLUMN = /^(単語|語彙)$/;
 
 function filled(row: Row): string[] {
-  return row.filter(cell => cell.trim() !== '');
+  return row.map(cell => cell.trim()).filter(Boolean);
 }
 
 function isWide(row: Row): boolean {
@@ -24,18 +36,19 @@ function isJapanese(cell: string): boolean {
 
 /** `単語,読み` names two kinds of column. `言葉,word` names one twice, so it is an entry. */
 function isHeader(row: Row): boolean {
-  if (!row.some(isJapanese)) return true;
+  const japanese = row.filter(isJapanese);
+  if (japanese.length === 0) return true;
+  if (!isWide(row)) return HEADING_OF_ONE_COLUMN.test(japanese[0].trim());
   const roles = new Set(row.map(roleOf).filter(Boolean));
-  return roles.size > 1 && row.some(cell => hasJapanese(cell) && roleOf(cell));
+  return roles.size > 1 && share(japanese, cell => roleOf(cell) !== undefined) > 0.5;
 }
 
+/** Of the list or of one of its sections: a comment, 第3課, N5 単語. */
 function isTitle(row: Row): boolean {
-  return !isWide(row) && TITLE.test(filled(row)[0].trim());
-}
-
-/** `犬,猫,鳥` on one line is three words, not a word with its reading and meaning. */
-function isRunOfWords(row: Row): boolean {
-  return filled(row).every(isJapanese) && row.filter(hasKanji).length > 1;
+  const text = filled(row)[0].normalize('NFKC');
+  if (isWide(row) || !hasJapanese(text)) return false;
+  if (/^#(?!\d)/.test(text) || !isJapanese(text)) return true;
+  return japaneseRuns(text).length <= MAX_TITLE_WORDS && TITLES.some(title => title.test(text));
 }
 
 function headingLength(rows: Row[]): number {
@@ -44,13 +57,13 @@ function headingLength(rows: Row[]): number {
   const header = top.slice(0, Math.max(0, firstFullEntry)).map(isWide).lastIndexOf(true);
   // Whatever stands above a table's header is a title, even if it reads like a word.
   if (header >= 0) return header + 1;
-  const firstEntry = top.findIndex(row => !isHeader(row) && !isTitle(row));
+  const firstEntry = top.findIndex(row => !isHeader(row));
   return firstEntry >= 0 ? firstEntry : top.length;
 }
 
-export function splitHeading(lines: Row[]): { names: Row; rows: Row[] } {
-  const rows = lines.filter(row => filled(row).length > 0);
+export function splitHeading(lines: Row[]): List {
+  const rows = lines.filter(row => filled(row).length > 0 && !isTitle(row));
   const names = rows.splice(0, headingLength(rows)).filter(isWide).at(-1) ?? [];
-  const isOneLine = names.length === 0 && rows.length === 1 && isRunOfWords(rows[0]);
-  return { names, rows: isOneLine ? rows[0].map(cell => [cell]) : rows };
+  // Each section may repeat the header.
+  return { names, rows: rows.filter(row => row.join() !== names.join()) };
 }

@@ -1,8 +1,10 @@
 /** Reads a CSV, a TSV, one word a line, or Anki's text export. */
+import { hasJapanese } from '@fudemichi/japanese';
 import { CsvError, parse } from 'csv-parse/sync';
 import { MAX_STUDIED } from '../studied';
 import { checkEntryCount, readText, UnreadableFile } from './fileContents';
-import { splitHeading } from './listHeading';
+import { oneEntryToARow } from './listGrid';
+import { type List, splitHeading } from './listHeading';
 import type { Table } from './wordTable';
 
 const SEPARATORS = new Map([
@@ -77,6 +79,29 @@ function parseRows(text: string, delimiter: string): string[][] {
   }
 }
 
+/**
+ * Two stray quotation marks, such as ditto marks, make one cell of the rows between them. A real
+ * cell may have commas on its later lines too, but neither begins nor ends with one.
+ */
+function holdsRows(cell: string, separator: string): boolean {
+  const [, ...below] = cell.split(/[\r\n]/);
+  return (
+    below.some(line => hasJapanese(line) && line.trimStart().includes(separator)) &&
+    (separator === '\t' || cell.startsWith(separator) || cell.endsWith(separator))
+  );
+}
+
+/** A list that a person laid out, as against Anki's export. */
+function readLayout(lines: string[][], separator: string): List {
+  const stray = lines.findIndex(row => row.some(cell => holdsRows(cell, separator)));
+  if (stray >= 0) {
+    throw new UnreadableFile(
+      `Row ${stray + 1} opens a quotation mark that takes in the rows below it. Close or remove it.`,
+    );
+  }
+  return oneEntryToARow(splitHeading(lines));
+}
+
 export async function readTextList(path: string): Promise<Table[]> {
   const text = await readText(path);
   const opening = SETTING_LINES.exec(text)?.[0] ?? '';
@@ -89,7 +114,7 @@ export async function readTextList(path: string): Promise<Table[]> {
   const { names, rows } =
     settings.size > 0
       ? { names: settings.get('columns')?.split(separator) ?? [], rows: lines }
-      : splitHeading(lines);
+      : readLayout(lines, separator);
 
   const columnOf = (setting: string): number => Number(settings.get(setting)) - 1;
   const extras = EXTRA_COLUMNS.map(columnOf);
