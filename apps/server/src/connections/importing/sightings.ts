@@ -36,7 +36,7 @@ async function writableIn(db: Database, terms: Term[]): Promise<Set<string>> {
 
 function merged(a: Sighting, b: Sighting): Sighting {
   const [first, second] = isMorePressing(b, a) ? [b, a] : [a, b];
-  return { ...combine(a, b), itemId: a.itemId, wordId: first.wordId ?? second.wordId };
+  return { itemId: a.itemId, wordId: first.wordId ?? second.wordId, ...combine(a, b) };
 }
 
 /**

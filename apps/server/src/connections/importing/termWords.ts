@@ -10,7 +10,7 @@ import { hasKanji } from '@fudemichi/japanese';
 import type { Term } from '../studied';
 
 /** Texts are split many at a time, since they share most of their look-ups. */
-const TEXTS_IN_A_SPLIT = 500;
+const TEXTS_IN_A_SPLIT = 2000;
 
 /** An ending or a particle is hiragana. Without any, 太宰治 is a name and not three words. */
 const HIRAGANA = /\p{Script=Hiragana}/u;
