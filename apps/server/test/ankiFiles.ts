@@ -17,6 +17,7 @@ export interface TestCard {
 export interface TestNote {
   /** Notes with the same field names, in the same order, share a note type. */
   fields: Record<string, string>;
+  madeAt?: number;
   cards?: TestCard[];
 }
 
@@ -41,7 +42,7 @@ export async function ankiCollection(notes: TestNote[], ver: 11 | 18): Promise<U
     names.split(',').map((name, ord) => ({ ntid, ord, name })),
   );
   const models = ver === 11 ? JSON.stringify({ ...fields.map(flds => ({ flds })) }) : '';
-  const noteId = (index: number) => COLLECTION_MADE_AT + index;
+  const noteId = (index: number) => notes[index].madeAt ?? COLLECTION_MADE_AT + index;
   const cards = notes.flatMap((note, index) =>
     (note.cards ?? [{}]).map(card => ({ ...card, nid: noteId(index) })),
   );

@@ -63,12 +63,17 @@ export function* sightedChanges(
   }
 }
 
-/** Yesterday's miss in one deck is not undone by another deck that last showed the item in May. */
+/**
+ * Yesterday's miss in one deck is not undone by another deck that last showed the item in May, nor
+ * by a card made today and never studied.
+ */
 export function withoutOutdated(stored: Exposure[], sightings: Sighting[]): Sighting[] {
   const storedOf = byItem(stored);
-  return sightings.filter(({ itemId, seenAt = 0 }) => {
+  return sightings.filter(({ itemId, status, seenAt = 0 }) => {
     const row = storedOf.get(itemId);
-    return !row || seenAt >= Date.parse(row.seen_at);
+    if (!row) return true;
+    const [isStudied, wasStudied] = [status !== 'new', row.source_status !== 'new'];
+    return isStudied === wasStudied || row.removed ? seenAt >= Date.parse(row.seen_at) : isStudied;
   });
 }
 

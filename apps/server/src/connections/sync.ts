@@ -14,6 +14,8 @@ import { providerClient, ProviderError, type Trouble } from './tools/providerCli
 
 const RETRY_DELAYS_MS = [1, 4, 16].map(minutes => minutes * MINUTE_MS);
 
+const SOME_UNREAD = 'Some items could not be read this time, so nothing was removed.';
+
 type Read = Matched & { memory: unknown; partial?: boolean };
 
 /** A sync that stopped part-way has both what it read and its trouble. */
@@ -33,8 +35,10 @@ async function readTool(
     const { memory, partial, stoppedBy, ...report } = await api.sync(client, row.memory, now());
     // Rows of which none can be read must not pass for an account that was emptied.
     if (report.studied.length === 0 && report.unfamiliar > 0) return { trouble: 'changed' };
+    const read = { ...(await importer.match(report)), memory, partial };
     return {
-      read: { ...(await importer.match(report)), memory, partial },
+      // A row that cannot be read may be any of the items that seem to have gone.
+      read: report.unfamiliar > 0 ? { ...read, partial: true, notice: SOME_UNREAD } : read,
       trouble: stoppedBy?.trouble,
     };
   } catch (err) {

@@ -12,6 +12,8 @@ export interface FakeAccount<Data> {
   delayMs: number;
   /** Gives the status to fail a request with, such as 401 or 429, or nothing to let it through. */
   failWith(url: string): number | undefined;
+  /** Sent in place of the tool's own error, as by a firewall in front of it. */
+  errorPage?: string;
 }
 
 export interface FakeProvider<Data> extends Provider {
@@ -53,7 +55,7 @@ export async function startFakeProvider<Data>(dialect: Dialect<Data>): Promise<F
     account?.calls.push(request.url);
     await sleep(account?.delayMs);
     const status = account ? account.failWith(request.url) : refusedWith;
-    if (status) await reply.code(status).send(errorBody(status));
+    if (status) await reply.code(status).send(account?.errorPage ?? errorBody(status));
   });
   app.register(async scope => routes(scope, request => accounts.get(tokenOf(request))!), {
     prefix,

@@ -63,6 +63,14 @@ test('an answer of an unfamiliar shape does not stop the sync', async () => {
   expect(studied).toMatchObject([{ status: 'learning' }]);
 });
 
+test('a ghost that can no longer be read is counted, and its miss is kept', async () => {
+  const ghost = { slain: false };
+  const { sync } = learnerWith([{ ...food, ghost }]);
+  await sync();
+  ghost.slain = 'not yet';
+  expect(await sync()).toMatchObject({ studied: [{ status: 'wrong_recent' }], unfamiliar: 1 });
+});
+
 test('every page is read', async () => {
   const { studied } = await learnerWith(
     Array.from({ length: 50 }, (_, id) => ({ ...food, id })),

@@ -28,6 +28,16 @@ test.each([
   await expect(client.get('user', z.unknown())).rejects.toMatchObject({ trouble });
 });
 
+test.each(['<h1>Access denied</h1>', '{"message":"Forbidden"}', ''])(
+  'a 403 with %j, which is not the tool’s own error, does not blame the token',
+  async errorPage => {
+    const client = clientFor(
+      fakes.wanikani.open({ items: [] }, { failWith: () => 403, errorPage }),
+    );
+    await expect(client.get('user', z.unknown())).rejects.toMatchObject({ trouble: 'unreachable' });
+  },
+);
+
 test('a reply of another shape is never taken for an empty one', async () => {
   const client = clientFor(fakes.wanikani.open({ items: [] }));
   await expect(client.get('user', z.array(z.unknown()))).rejects.toMatchObject({

@@ -72,6 +72,44 @@ test('after a level reset, an item has lost its status and due time', async () =
   ]);
 });
 
+describe.each([
+  ['assignment', { stage: 'guru' }],
+  ['statistic', { reviews: { incorrect: 'one', streak: 1 } }],
+])('an item whose %s can no longer be read', (_, damage) => {
+  let item;
+
+  beforeEach(async () => {
+    item = {
+      characters: '猫',
+      reviews: { incorrect: 1, streak: 1 },
+      updatedAt: server.now() - HOUR_MS,
+    };
+    await connected('wanikani', { items: [item, { characters: '行' }] });
+    Object.assign(item, damage, { updatedAt: server.now() });
+    await syncLater('wanikani');
+  });
+
+  const exposure = async () => (await learner.exposures()).find(row => row.item_id === 'k_猫');
+
+  test('stays as it was', async () => {
+    expect(await exposure()).toMatchObject({ removed: false, source_status: 'wrong_recent' });
+  });
+
+  test('is counted and told of', async () => {
+    expect(await learner.connection('wanikani')).toMatchObject({
+      skipped_count: 1,
+      notice: expect.stringContaining('could not be read'),
+    });
+  });
+
+  test('is asked for again', async () => {
+    Object.assign(item, { stage: 2, reviews: { incorrect: 1, streak: 1 } });
+    await syncLater('wanikani');
+
+    expect(await learner.connection('wanikani')).toMatchObject({ skipped_count: 0 });
+  });
+});
+
 test('a sync that finds nothing new gives devices nothing to pull', async () => {
   await connected('wanikani', { items: [{ characters: '行' }] });
   const { cursor } = (await learner.send('GET', '/exposures')).json();

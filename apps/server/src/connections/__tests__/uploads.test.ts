@@ -1,4 +1,4 @@
-import { MAX_UPLOAD_BYTES } from '@fudemichi/protocol';
+import { MAX_UPLOAD_BYTES, pullReplySchema } from '@fudemichi/protocol';
 import { DAY_MS, HOUR_MS, SEEN_AT_UNKNOWN } from '@fudemichi/study';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
@@ -79,6 +79,26 @@ test('a deck studied long ago does not undo a recent miss in another', async () 
   await learner.upload('anki', await deckWith('猫', [[server.now() - 90 * DAY_MS, 3]]));
 
   expect(await learner.exposures()).toMatchObject([{ source_status: 'wrong_recent' }]);
+});
+
+test.each(['before', 'after'])('a new card imported %s a miss does not undo it', async order => {
+  const missed = await deckWith('猫', [[server.now() - DAY_MS, 1]]);
+  const added = await ankiPackage([{ fields: { Front: '猫' }, madeAt: server.now() - HOUR_MS }]);
+
+  for (const deck of order === 'before' ? [added, missed] : [missed, added]) {
+    await learner.upload('anki', deck);
+  }
+
+  expect(await learner.exposures()).toMatchObject([{ source_status: 'wrong_recent' }]);
+});
+
+test.each([999_999_999, 9e15, -9e15])('a card due on day %d can still be pulled', async due => {
+  const deck = await ankiPackage([{ fields: { Front: '猫' }, cards: [{ type: 2, due }] }]);
+  await learner.upload('anki', deck);
+
+  const reply = await learner.send('GET', '/progress');
+
+  expect(pullReplySchema.parse(reply.json()).exposures).toHaveLength(1);
 });
 
 describe.each([

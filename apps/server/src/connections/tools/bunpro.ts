@@ -12,9 +12,9 @@ const LEVELS = ['beginner', 'adept', 'seasoned', 'expert', 'master'] as const;
 const idSchema = z.union([z.string(), z.number()]).transform(String);
 const relationships = z.object({ reviewable: z.object({ data: z.object({ id: idSchema }) }) });
 
-/** A list without the rows of a shape that we do not know. */
-function familiarRows<Row>(row: z.ZodType<Row>): z.ZodType<Row[]> {
-  return z.array(row.nullable().catch(null)).transform(rows => rows.filter(one => one !== null));
+/** A row of a shape that we do not know is null. */
+function rowsOf<Row>(row: z.ZodType<Row>): z.ZodType<(Row | null)[]> {
+  return z.array(row.nullable().catch(null));
 }
 
 const userSchema = z.object({ user: z.object({ data: z.object({}) }) });
@@ -32,19 +32,17 @@ const reviewableSchema = z.object({
 });
 const levelPageSchema = z.object({
   reviews: z.object({
-    data: z.array(reviewSchema.nullable().catch(null)),
-    included: familiarRows(reviewableSchema).default([]),
+    data: rowsOf(reviewSchema),
+    included: rowsOf(reviewableSchema).default([]),
   }),
   pagy: z.object({ pages: z.int() }),
 });
 const ghostsSchema = z.object({
   reviews: z.object({
-    data: familiarRows(
-      z.object({ relationships, attributes: z.object({ is_slain: z.boolean() }) }),
-    ),
+    data: rowsOf(z.object({ relationships, attributes: z.object({ is_slain: z.boolean() }) })),
   }),
 });
-const answersSchema = familiarRows(
+const answersSchema = rowsOf(
   z.object({
     time: isoTimeSchema,
     status: z.boolean(),
@@ -70,21 +68,26 @@ async function readMisses(
   client: ProviderClient,
   known: Memory | null,
   now: number,
-): Promise<Memory> {
+): Promise<{ memory: Memory; unfamiliar: number }> {
   const memory: Memory = { answers: { ...known?.answers }, ghosts: {} };
   const answers = await client.get(pathTo('user_stats/last_done_reviews'), answersSchema);
-  for (const { time, status, reviewable } of answers) {
+  let unfamiliar = answers.filter(row => row === null).length;
+  for (const { time, status, reviewable } of answers.filter(row => row !== null)) {
     const key = `${/grammar/i.test(reviewable.data.type) ? 'Grammar' : 'Vocab'}:${reviewable.data.id}`;
     if (time > (memory.answers[key]?.time ?? 0)) memory.answers[key] = { time, right: status };
   }
   for (const type of TYPES) {
     const path = pathTo('user_stats/srs_ghost_level_details', { reviewable_type: type });
-    for (const ghost of (await client.get(path, ghostsSchema)).reviews.data) {
+    const ghosts = (await client.get(path, ghostsSchema)).reviews.data;
+    unfamiliar += ghosts.filter(row => row === null).length;
+    // A ghost that cannot be read may be any of those that we knew.
+    if (ghosts.includes(null)) Object.assign(memory.ghosts, known?.ghosts);
+    for (const ghost of ghosts.filter(row => row !== null)) {
       const key = `${type}:${ghost.relationships.reviewable.data.id}`;
       if (!ghost.attributes.is_slain) memory.ghosts[key] = known?.ghosts[key] ?? now;
     }
   }
-  return memory;
+  return { memory, unfamiliar };
 }
 
 interface Review {
@@ -116,7 +119,7 @@ async function* reviewsAt(
     pages = pagy.pages;
     for (const row of reviews.data) {
       const id = row?.relationships.reviewable.data.id;
-      const reviewable = reviews.included.find(included => included.id === id);
+      const reviewable = reviews.included.find(included => included?.id === id);
       yield row && reviewable
         ? {
             key: `${type}:${id}`,
@@ -147,9 +150,10 @@ async function sync(
   known: Memory | null,
   now: number,
 ): Promise<SyncReport<Memory>> {
-  const memory = await readMisses(client, known, now);
+  const misses = await readMisses(client, known, now);
+  const { memory } = misses;
   const studied: Studied[] = [];
-  let unfamiliar = 0;
+  let { unfamiliar } = misses;
   for (const type of TYPES) {
     for (const level of LEVELS) {
       for await (const review of reviewsAt(client, type, level)) {

@@ -29,9 +29,23 @@ export interface ProviderClient {
 /** Ends a sync whose pages never do. The largest real accounts need a few hundred calls. */
 const MAX_CALLS = 1500;
 
-function troubleOf(status: number): Trouble {
-  // jpdb and renshuu answer a wrong key with 403.
-  if (status === 401 || status === 403) return 'refused';
+const toolErrorSchema = z.union([
+  z.object({ error: z.string() }),
+  z.object({ errors: z.array(z.unknown()) }),
+]);
+
+function jsonIn(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function troubleOf(status: number, json: unknown): Trouble {
+  if (status === 401) return 'refused';
+  // jpdb and renshuu answer a wrong key with 403. So does a firewall that never saw the key.
+  if (status === 403) return toolErrorSchema.safeParse(json).success ? 'refused' : 'unreachable';
   if (status === 429) return 'busy';
   return status >= 500 ? 'unreachable' : 'changed';
 }
@@ -66,13 +80,11 @@ export function providerClient(
       redirect: 'manual',
       signal: AbortSignal.timeout(provider.timeoutMs),
     }).catch(unreachable);
-    const text = await response.text().catch(unreachable);
-    if (!response.ok) throw new ProviderError(troubleOf(response.status), response.status);
-    try {
-      return schema.parse(JSON.parse(text));
-    } catch {
-      throw new ProviderError('changed');
-    }
+    const json = jsonIn(await response.text().catch(unreachable));
+    if (!response.ok) throw new ProviderError(troubleOf(response.status, json), response.status);
+    const reply = schema.safeParse(json);
+    if (json === undefined || !reply.success) throw new ProviderError('changed');
+    return reply.data;
   }
 
   return {

@@ -56,6 +56,10 @@ interface Memory {
   statistics: Copy<Statistic>;
 }
 
+function hasUnreadRows(rows: Copy<unknown>['rows']): boolean {
+  return Object.values(rows).includes(null);
+}
+
 async function catchUp<Row>(
   client: ProviderClient,
   collection: { path: string; filters?: Record<string, string>; row: z.ZodType<Row> },
@@ -90,7 +94,8 @@ async function catchUp<Row>(
     cursor ??= page.data_updated_at;
     next = page.pages.next_url;
   }
-  return { cursor: cursor ?? copy.cursor, rows };
+  // The cursor waits behind a row that could not be read, so that it is asked for again.
+  return { cursor: hasUnreadRows(rows) ? copy.cursor : (cursor ?? copy.cursor), rows };
 }
 
 /** A review always ends on a right answer, so a miss leaves the streak at 1 and not at 0. */
@@ -146,6 +151,8 @@ async function sync(
   const statisticOf = new Map(
     Object.values(statistics.rows).flatMap(row => (row ? [[row.subject_id, row]] : [])),
   );
+  // An item with no statistic was never reviewed, unless one that we cannot read is its own.
+  const lacksStatistics = hasUnreadRows(statistics.rows);
   const studied: Studied[] = [];
   let unfamiliar = 0;
   for (const assignment of Object.values(assignments.rows)) {
@@ -157,7 +164,7 @@ async function sync(
     if (subject_type === 'radical' || hidden || started_at === null) continue;
     const kind = KINDS.get(subject_type);
     const subject = subjects.rows[subject_id];
-    if (!kind || !subject) {
+    if (!kind || !subject || (lacksStatistics && !statisticOf.has(subject_id))) {
       unfamiliar += 1;
     } else if (subject.level <= subscription.max_level_granted) {
       studied.push({
