@@ -7,7 +7,7 @@ const EMAIL = 'two-devices@example.com';
 async function signInAndOpen(page, server, literal) {
   await launch(page);
   await signIn(page, server, EMAIL);
-  await press(page, 'Skip for now');
+  await press(page, 'Continue');
   await searchFor(page, literal);
   await press(page, new RegExp(`^${literal},`));
 }

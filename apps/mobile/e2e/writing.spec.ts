@@ -48,7 +48,7 @@ test('turning the device in the middle of a character keeps the ink', async ({ p
   await draw(page, strokes.slice(0, 4));
   await page.setViewportSize({ width: 844, height: 390 });
   const canvas = page.getByRole('img', { name: 'Writing canvas' });
-  await expect.poll(async () => (await canvas.boundingBox()).x).toBeGreaterThan(400);
+  await expect.poll(async () => (await canvas.boundingBox())?.x).toBeGreaterThan(400);
   await draw(page, strokes.slice(4));
   await expect(verdict(page)).toHaveText('Well written.');
 });

@@ -2,7 +2,7 @@
 import { closeToBytes, insertRows, openInMemory } from '@fudemichi/sqlite/node';
 import { zipSync } from 'fflate';
 
-export type Generation = 'anki2' | 'anki21' | 'anki21b';
+type Generation = 'anki2' | 'anki21' | 'anki21b';
 
 export interface TestCard {
   type?: number;
@@ -35,7 +35,7 @@ const USE_ANKI_COLLATION = `
   PRAGMA writable_schema = ON;
   UPDATE sqlite_master SET sql = replace(sql, 'NOCASE', 'unicase');`;
 
-export async function ankiCollection(notes: TestNote[], ver: 11 | 18): Promise<Uint8Array> {
+async function ankiCollection(notes: TestNote[], ver: 11 | 18): Promise<Uint8Array> {
   const namesOf = (note: TestNote) => Object.keys(note.fields).join();
   const noteTypes = [...new Set(notes.map(namesOf))];
   const fields = noteTypes.map((names, ntid) =>

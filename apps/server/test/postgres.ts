@@ -6,7 +6,7 @@ import { Client, escapeIdentifier, type QueryResult } from 'pg';
 const LINUX_SOCKET_FOLDER = '/var/run/postgresql';
 
 /** DATABASE_URL, else the PostgreSQL that `psql postgres` would reach. */
-export function postgresUrl(): string {
+function postgresUrl(): string {
   const { DATABASE_URL, PGHOST, PGUSER, PGPORT = '5432' } = process.env;
   if (DATABASE_URL) return DATABASE_URL;
   // Linux packages ask for a password over TCP, and for none on their socket.
@@ -40,7 +40,7 @@ export async function ensureDatabase(name: string): Promise<string> {
   return url.href;
 }
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }

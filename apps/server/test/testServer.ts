@@ -38,7 +38,7 @@ export interface TestServer {
   stop(): Promise<void>;
 }
 
-export interface TestServerOptions extends Omit<Surroundings, 'log' | 'now'> {
+interface TestServerOptions extends Omit<Surroundings, 'log' | 'now'> {
   settings?: Record<string, string>;
 }
 

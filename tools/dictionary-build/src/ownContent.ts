@@ -14,7 +14,7 @@ export interface OwnPhrase {
   translation: string;
 }
 
-export interface OwnContent {
+interface OwnContent {
   /** By literal. */
   kanjiSummaries: Map<string, string>;
   wordSummaries: Map<Headword, string>;

@@ -28,7 +28,7 @@ interface Turns {
   turn: Turn;
 }
 
-export interface Practice extends Turns {
+interface Practice extends Turns {
   total: number;
   draw(stroke: Stroke): void;
   showStroke(): void;

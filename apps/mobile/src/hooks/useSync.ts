@@ -19,7 +19,7 @@ export function useAutomaticSync({ paused }: { paused: boolean }): void {
   }, [dispatch, lifecycle, paused, online, standing, changeCount]);
 }
 
-export interface Sync {
+interface Sync {
   running: boolean;
   failure: string | null;
   lastSync: string | null;

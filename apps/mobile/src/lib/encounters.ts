@@ -27,7 +27,7 @@ export interface Candidates {
 
 const MOST_SEARCH_RESULTS = 12;
 
-export function isWritableKanji({ type, strokes }: Character): boolean {
+function isWritableKanji({ type, strokes }: Character): boolean {
   return type === 'kanji' && strokes.length > 0;
 }
 

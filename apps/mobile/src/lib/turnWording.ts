@@ -3,7 +3,7 @@ import { HINTS, triesLeft } from '@fudemichi/handwriting';
 import { kanaPrompt } from '@fudemichi/japanese';
 import { isCorrect, isFromMemory, isOver, justMistakenFor, type Turn } from './turn';
 
-export interface Status {
+interface Status {
   message: string;
   tone: 'soft-ink' | 'accent' | 'wrong';
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface News {
+interface News {
   message: string;
   undo?: () => void;
 }

@@ -3,7 +3,7 @@ import { createContext, use, type PropsWithChildren, type ReactNode } from 'reac
 import { View } from 'react-native';
 import { roles, type Colors } from './tokens';
 
-export type Scheme = keyof typeof roles;
+type Scheme = keyof typeof roles;
 
 export const SchemeContext = createContext<Scheme>('light');
 

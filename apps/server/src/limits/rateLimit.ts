@@ -3,7 +3,7 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
 import { keyedHash } from '../keyedHash';
 
-export interface RateLimit {
+interface RateLimit {
   name: string;
   max: number;
   /** Counted from the first request. */

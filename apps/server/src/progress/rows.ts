@@ -13,7 +13,7 @@ export const KEY_OF: { [Kind in RowKind]: (row: RowOf<Kind>) => string } = {
   sessions: row => row.id,
 };
 
-export interface Changes extends LearnerRows {
+interface Changes extends LearnerRows {
   cursor: string;
   more: boolean;
 }

@@ -31,7 +31,7 @@ export function inOrder({ progress, exposures, sessions }: LearnerRows): Learner
 }
 
 /** The app's own store, API client and sync, with no screens. */
-export class Device {
+class Device {
   readonly services: Services;
   store: AppStore;
   private session: OpenSession | undefined;

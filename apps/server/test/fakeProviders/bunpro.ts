@@ -1,7 +1,7 @@
 import { timestamp } from '@fudemichi/study';
 import { type Dialect, pageOf, queryOf } from './fakeProvider';
 
-export interface BunproItem {
+interface BunproItem {
   /** Vocabulary and grammar count their ids apart. */
   id: number;
   title: string | null;

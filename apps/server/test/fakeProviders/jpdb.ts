@@ -1,6 +1,6 @@
 import type { Dialect } from './fakeProvider';
 
-export interface JpdbCard {
+interface JpdbCard {
   vid: number;
   spelling: string;
   reading: string;

@@ -11,7 +11,7 @@ export interface RenshuuTerm {
   nextQuiz?: string;
 }
 
-export interface RenshuuData {
+interface RenshuuData {
   terms: RenshuuTerm[];
   /** Every call on record counts against it, so a test starts a new day by emptying `calls`. */
   allowance?: number;

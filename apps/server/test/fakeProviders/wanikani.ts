@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { type Dialect, queryOf } from './fakeProvider';
 
-export interface WanikaniItem {
+interface WanikaniItem {
   characters: string;
   /** `kanji` unless told. */
   type?: string;
@@ -16,7 +16,7 @@ export interface WanikaniItem {
   dueAt?: number;
 }
 
-export interface WanikaniData {
+interface WanikaniData {
   items: WanikaniItem[];
   maxLevel?: number;
   /** Replaces every page's `next_url`. */

@@ -39,7 +39,7 @@ function certify(
   return { name, der: new X509Certificate(certificate.getPEM()).raw, privateKey };
 }
 
-export interface AppleSigner {
+interface AppleSigner {
   rootCertificate: Buffer;
   sign(payload: object): string;
 }

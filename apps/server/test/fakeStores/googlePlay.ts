@@ -6,7 +6,7 @@ import { APP_ID } from '../../src/purchases/store';
 const PURCHASES = `/androidpublisher/v3/applications/${APP_ID}/purchases`;
 const ACCESS_TOKEN = 'fake-access-token';
 
-export interface FakeGooglePlay {
+interface FakeGooglePlay {
   /** The text of a service account's key file. */
   keyFile: string;
   /** Sends a request to this fake, whichever of Google's hosts it names. */

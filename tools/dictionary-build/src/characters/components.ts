@@ -6,7 +6,7 @@ import type { Part } from '../sources/strokes';
 import { fitToBox } from './fitToBox';
 import type { ListedKanji } from './kanjiList';
 
-export interface RadicalName {
+interface RadicalName {
   radical: string;
   meaning: string;
 }

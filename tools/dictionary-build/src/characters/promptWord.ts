@@ -15,7 +15,7 @@ import { furiganaOf } from '../words/writeWords';
 import type { ListedKanji } from './kanjiList';
 
 /** A word in one of its spellings. */
-export interface SpeltWord {
+interface SpeltWord {
   word: RankedWord;
   text: string;
 }

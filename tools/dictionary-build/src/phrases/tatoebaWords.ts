@@ -13,7 +13,7 @@ import type { IndexedWord } from '../sources/tatoeba';
 import { indexByForm, readingOf, type Headword } from '../words/headwords';
 import { isCrude } from '../words/wordKinds';
 
-export interface Match {
+interface Match {
   word: Headword;
   /** A kanji that the entry does not explain is left without a reading. */
   furigana: FuriganaPart[];

@@ -17,7 +17,7 @@ const ODD_FORM_TAGS = ['iK', 'ik', 'io', 'oK', 'ok', 'rK', 'rk', 'sK', 'sk'];
 const MARKED_SENSE_TAGS =
   'arch obs rare dated hist sl net-sl m-sl vulg derog chn hon hum poet'.split(' ');
 
-export function wordCost({ number, common }: RankedWord): number {
+function wordCost({ number, common }: RankedWord): number {
   const cost = Math.round(10 * Math.log(number + RANK_OFFSET));
   return common ? Math.min(cost, COMMON_COST) : cost + UNCOMMON_COST;
 }

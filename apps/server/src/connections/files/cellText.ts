@@ -2,7 +2,7 @@
 import { hasJapanese, hasKanji, isKana, isKatakana } from '@fudemichi/japanese';
 import { japaneseLine, japaneseRuns } from './cellLine';
 
-export interface Headword {
+interface Headword {
   text: string;
   /** A hint only: the brackets of 勉強（する） look just like a reading. */
   reading?: string;
