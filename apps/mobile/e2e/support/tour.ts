@@ -120,6 +120,10 @@ async function dictionary(page, visit) {
   await visit('word-lower');
   await page.getByTestId(/^p_/).filter({ visible: true }).first().click();
   await visit('phrase');
+  await press(page, 'Practice');
+  await visit('practice-phrase');
+  await press(page, 'Leave the session');
+  await press(page, 'Leave');
   await goBack(page);
   await press(page, /^待,/);
   await visit('kanji');
@@ -151,4 +155,35 @@ async function settings(page, visit) {
   await visit('settings-lower');
 }
 
-export const TOURS = [firstLaunch, tabs, practice, practiceFromPages, dictionary, settings];
+async function troubles(page, visit) {
+  await page.route('**/*.sqlite', route => route.abort());
+  await launch(page, 'sample');
+  await visit('no-dictionary');
+  await page.unrouteAll();
+  await press(page, 'Try again');
+  await setControls(page, { offline: true, storeOutcome: 'unavailable' });
+  await searchFor(page, 'qqqq');
+  await visit('nothing-found');
+  await goBack(page);
+  await press(page, 'Settings');
+  await press(page, /Sign in to sync/);
+  await page.getByRole('textbox').fill('no address');
+  await press(page, 'Email me a code');
+  await visit('sign-in-error');
+  await goBack(page);
+  await press(page, /Unlimited practice/);
+  await visit('no-store');
+  await goBack(page);
+  await press(page, 'Delete all data');
+  await visit('delete');
+}
+
+export const TOURS = [
+  firstLaunch,
+  tabs,
+  practice,
+  practiceFromPages,
+  dictionary,
+  settings,
+  troubles,
+];

@@ -1,5 +1,5 @@
 import type { FuriganaPart } from '@fudemichi/japanese';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSetting } from '../hooks/useAppStore';
 import { wrappableParts } from '../lib/wrappableParts';
@@ -36,16 +36,18 @@ export function Furigana({ parts, type = 'japanese', tone, renderRun, label }: P
       accessibilityLanguage="ja"
       className="max-w-full flex-row flex-wrap items-end"
     >
-      {wrappableParts(parts).map(part => (
-        <View key={part.offset} className="max-w-full items-center">
-          {readingsOn && part.reading ? (
+      {wrappableParts(parts).map(({ text: run, reading, offset }, index) => {
+        const drawn = (renderRun ?? plain)(run, offset);
+        if (!readingsOn || !reading) return <Fragment key={index}>{drawn}</Fragment>;
+        return (
+          <View key={index} className="max-w-full items-center">
             <Text type={type === 'hero' ? 'body' : 'furigana'} tone="soft-ink">
-              {part.reading}
+              {reading}
             </Text>
-          ) : null}
-          {(renderRun ?? plain)(part.text, part.offset)}
-        </View>
-      ))}
+            {drawn}
+          </View>
+        );
+      })}
     </View>
   );
 }

@@ -18,8 +18,8 @@ export function SettingsScreen(): ReactNode {
         <ReminderSection />
         <AppearanceSection />
         <AccountSection />
-        <PurchaseSection />
         <BelowTheFold>
+          <PurchaseSection />
           <DataSection />
           <AboutSection />
         </BelowTheFold>

@@ -1,19 +1,26 @@
 import type { Item } from '@fudemichi/dictionary';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ItemRow } from '../../../components/items/ItemRow';
 import { SmallMeter } from '../../../components/Meter';
 import { Section } from '../../../components/Section';
 import { useStrengthOf } from '../../../hooks/useProgress';
+
+const FadingRow = memo(
+  ({ item, percent }: { item: Item; percent: number }): ReactNode => (
+    <ItemRow item={item} aside={<SmallMeter label="Strength" percent={percent} fading />} />
+  ),
+  (before, after) => before.item.id === after.item.id && before.percent === after.percent,
+);
 
 export function FadingSection({ items }: { items: Item[] }): ReactNode {
   const strengthOf = useStrengthOf();
   return (
     <Section title="Fading">
       {items.map(item => (
-        <ItemRow
+        <FadingRow
           key={item.id}
           item={item}
-          aside={<SmallMeter label="Strength" percent={100 * (strengthOf(item.id) ?? 0)} fading />}
+          percent={Math.round(100 * (strengthOf(item.id) ?? 0))}
         />
       ))}
     </Section>
