@@ -1,3 +1,5 @@
+import { typeScale } from '../../src/theme/tokens';
+
 const sheet = document.createElement('style');
 
 function doubled({ selectorText, style }: CSSStyleRule): string[] {
@@ -17,6 +19,7 @@ export function setLargeText(large: boolean): void {
     .flatMap(({ cssRules }) => [...cssRules])
     .filter(rule => rule instanceof CSSStyleRule)
     .flatMap(doubled)
+    .concat(`input, textarea { font-size: ${2 * typeScale.prose.fontSize}px !important; }`)
     .join('');
   document.head.append(sheet);
 }

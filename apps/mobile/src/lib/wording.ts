@@ -21,9 +21,12 @@ const SPANS = [
   { millis: MINUTE_MS, one: 'a minute', many: 'minutes' },
 ];
 
+/** So that it is "a day", never "24 hours". */
+const NEARLY = 0.95;
+
 /** "8 hours", "a day", "3 months". */
 export function roughly(millis: number): string {
-  const span = SPANS.find(candidate => millis >= candidate.millis);
+  const span = SPANS.find(candidate => millis >= NEARLY * candidate.millis);
   if (!span) return 'a moment';
   const count = Math.round(millis / span.millis);
   return count === 1 ? span.one : `${count} ${span.many}`;

@@ -49,6 +49,7 @@ export function saveExposures(exposures: readonly Exposure[]): AppThunk {
 /** Gives back the rows that would undo it. */
 export function markExposed(encounters: readonly Encounter[]): AppThunk<Exposure[]> {
   return (dispatch, getState, { services }) => {
+    const now = services.clock.now();
     const changes = encounters.map(encounter => {
       const before = rowAt(
         getState().learner.exposures,
@@ -57,7 +58,7 @@ export function markExposed(encounters: readonly Encounter[]): AppThunk<Exposure
       const after = manualExposure(
         before?.id ?? services.newUuid(),
         { ...encounter, wordId: encounter.wordId ?? before?.word_id ?? null },
-        services.clock.now(),
+        now,
       );
       return { before: before ?? { ...after, removed: true }, after };
     });

@@ -20,15 +20,17 @@ export function PartsSection({
         detail="Radical"
         onPress={() => navigation.navigate('Radical', { id: radical.id })}
       />
-      {components.map(component => (
-        <Row
-          key={component.literal}
-          leading={<Glyph shape={component} />}
-          title={component.meaning ?? undefined}
-          detail="Component"
-          onPress={() => navigation.navigate('Components', { chosen: [component.literal] })}
-        />
-      ))}
+      {components
+        .filter(({ literal }) => literal !== radical.literal)
+        .map(component => (
+          <Row
+            key={component.literal}
+            leading={<Glyph shape={component} />}
+            title={component.meaning ?? undefined}
+            detail="Component"
+            onPress={() => navigation.navigate('Components', { chosen: [component.literal] })}
+          />
+        ))}
     </Section>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { ChoiceRow } from '../../../components/ChoiceRow';
+import { WrittenByAiTag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useFirstItems } from '../../../hooks/dictionaryReads';
 import type { SessionSource } from '../../../hooks/useSessionSources';
@@ -21,6 +23,11 @@ export function SourceRow({ source: { title, itemIds }, chosen, onPress }: Props
         {items.map(textOf).join(' · ')}
         {itemIds.length > ITEMS_NAMED && ' …'}
       </Text>
+      {items.some(item => item.kind === 'phrase' && item.writtenByAi) && (
+        <View className="flex-row pt-1">
+          <WrittenByAiTag />
+        </View>
+      )}
     </ChoiceRow>
   );
 }
