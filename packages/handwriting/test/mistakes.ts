@@ -5,7 +5,7 @@ import { firstPart, middleOf, reversed, shifted, turned, type Random } from './h
 const LONG = 0.3;
 const FAR = 0.3;
 
-export type Mistakes = Record<string, Stroke>;
+type Mistakes = Record<string, Stroke>;
 
 function nudged(stroke: Stroke, most: number, random: Random): Stroke {
   return shifted(stroke, random(-most, most), random(-most, most));

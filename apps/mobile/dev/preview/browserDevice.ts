@@ -11,6 +11,9 @@ import { BrowserTimePicker } from './BrowserTimePicker';
 import { changeControls, onControlsChange, readControls } from './controls';
 import { setLargeText } from './largeText';
 
+// SQLite would warn that the browser's file system, which is not used here, is out of its reach.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn() {} } });
+
 async function loadDictionary(): Promise<Database> {
   const [sqlite, file] = await Promise.all([loadSqlite(), fetch(dictionaryUrl)]);
   return asDatabase(openBytes(sqlite, new Uint8Array(await file.arrayBuffer())));
