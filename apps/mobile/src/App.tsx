@@ -1,5 +1,5 @@
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -37,7 +37,6 @@ function WithLearner(): ReactNode {
   const services = useServices();
   const [store] = useState(() => openStore(services));
   const [queries] = useState(() => new QueryClient());
-  useEffect(() => () => queries.clear(), [queries]);
   return (
     <Provider store={store}>
       <QueryClientProvider client={queries}>

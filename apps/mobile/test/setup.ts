@@ -1,8 +1,17 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// Cached answers are dropped after five minutes, which must not keep Jest from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval,
+  clearTimeout,
+  clearInterval,
+});
 
 // The whole app runs here on real timers, so it also renders between a test's own steps.
 beforeEach(() => {

@@ -48,6 +48,7 @@ select {
 }
 iframe {
   flex: none;
+  max-width: calc(100vw - 340px);
   max-height: calc(100vh - 60px);
   border: 10px solid #2b2b2e;
   border-radius: 36px;
