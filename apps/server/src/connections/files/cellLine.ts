@@ -16,8 +16,8 @@ const CIRCLED_NUMBER = /[①-⑳⓪]/g;
 const RUN_OF_KANJI = /\p{sc=Han}{20,}/gu;
 /** 第3課 on its own, and not within a sentence. */
 const LESSON = /(?<![\p{Letter}\d])(第 ?\d+ ?|第[一二三四五六七八九十]+|\d+)[課章](?!\p{Letter})/gu;
-/** A dash or a colon sets off a meaning or an example, as a new line does. */
-const PART_BREAK = /\n| [-–—=→]+ |:(?!\d)/;
+/** A dash or a colon sets off a meaning or an example, as a new line does. Not so in 田中：「…」. */
+const PART_BREAK = /\n| [-–—=→]+ |:(?!\d| ?「)/;
 /** The meaning between two entries on one line: `犬 - dog, 猫 - cat`. */
 const MEANING_BEFORE_AN_ENTRY = /(?: -|:)[a-z ]+[,;、](?= ?[^ -~]+(?: -|:))/gi;
 const NOT_PART_OF_A_WORD = /[^\p{Letter}\p{Number}]+/u;
