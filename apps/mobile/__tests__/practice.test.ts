@@ -3,7 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { launch, openTab, press, relaunch, tap } from '../test/app';
 import { deviceWith, freshDevice, storedOn } from '../test/device';
-import { leaveSession, openCharacter, openWord, startPractice } from '../test/journeys';
+import {
+  finishSession,
+  leaveSession,
+  openCharacter,
+  openWord,
+  startPractice,
+} from '../test/journeys';
 import { draw, reversed, strokesOf, write } from '../test/pen';
 import { exposureRow, fadingRow, progressRow } from '../test/rows';
 
@@ -141,6 +147,13 @@ describe('a session', () => {
     expect(storedOn(device).sessions).toMatchObject([
       { finished_at: null, results: [{ item_id: 'k_一', correct: true }] },
     ]);
+  });
+
+  test('takes what was written off Home’s fading list', async () => {
+    await practise([fadingRow('k_一')]);
+    await write('一');
+    await finishSession();
+    expect(await screen.findByText('Nothing is fading.')).toBeOnTheScreen();
   });
 
   test('ends on each item’s change in strength and when it fades next', async () => {

@@ -53,6 +53,16 @@ test('turning the device in the middle of a character keeps the ink', async ({ p
   await expect(verdict(page)).toHaveText('Well written.');
 });
 
+test('a left-handed learner has the canvas on the left in landscape', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await launch(page, 'sample');
+  await press(page, 'Settings');
+  await press(page, /Left-handed/, 'switch');
+  for (const button of ['Back', /Start practice/, 'Start']) await press(page, button);
+  const canvas = await page.getByRole('img', { name: 'Writing canvas' }).boundingBox();
+  expect(canvas.x + canvas.width).toBeLessThan(844 / 2);
+});
+
 test('a resting palm is not a try, and the finger beside it writes', async ({ page, context }) => {
   await practise(page, '二');
   const canvas = await page.getByRole('img', { name: 'Writing canvas' }).boundingBox();

@@ -1,3 +1,8 @@
+import { act, render } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { InkPad } from '../src/components/drawing/InkPad';
 import { touchDown, touchMove, touchUp } from '../src/lib/pen';
 
 const pen = x => ({ id: 1, point: [x, 0.5] });
@@ -42,4 +47,23 @@ test('a second finger during a stroke is not a try, however far it goes', () => 
   expect(strokesFrom(down, move, [touchDown, palm(0)], [touchUp, palm(1)], up)).toEqual([
     PEN_STROKE,
   ]);
+});
+
+test('ink follows the finger with no render', () => {
+  const onRender = jest.fn();
+  render(
+    <GestureHandlerRootView>
+      <Profiler id="pad" onRender={onRender}>
+        <InkPad side={300} label="Canvas" onStroke={() => {}} />
+      </Profiler>
+    </GestureHandlerRootView>,
+  );
+  const { onTouchesDown, onTouchesMove } = getByGestureTestId('pen').config;
+  const touchAt = x => ({ numberOfTouches: 1, changedTouches: [{ id: 0, x, y: 150 }] });
+  onRender.mockClear();
+  act(() => {
+    onTouchesDown(touchAt(0));
+    [50, 100, 150].forEach(x => onTouchesMove(touchAt(x)));
+  });
+  expect(onRender).not.toHaveBeenCalled();
 });
