@@ -51,7 +51,7 @@ export async function loadExercises(
   metIn: Record<string, string>,
 ): Promise<Exercise[]> {
   const items = await findItems(db, [...itemIds, ...Object.values(metIn)]);
-  const asked = itemIds.flatMap(id => items.get(id) ?? []);
+  const asked = [...new Set(itemIds)].flatMap(id => items.get(id) ?? []);
   const [characters, examples] = await Promise.all([
     findCharacters(db, asked.map(textOf).join('')),
     promptWords(db, asked.filter(hasStrokes).map(textOf)),
