@@ -3,7 +3,7 @@ export { placementOf, type Guide } from './judge/attempt';
 export type { Placement } from './judge/placement';
 export { HINTS } from './judge/verdict';
 export { findLookAlike } from './lookAlike';
-export { modelOf, type Model } from './model';
+export { modelOf, SVG_BOX, type Model } from './model';
 export { packStrokes } from './packStrokes';
 export { inkMapOf } from './search/inkMap';
 export { recognise } from './search/recognise';

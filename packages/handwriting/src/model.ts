@@ -2,7 +2,7 @@ import svgpath from 'svgpath';
 import { boundsOf, centreOf, resample, type Bounds, type Point, type Stroke } from './geometry';
 
 /** KanjiVG draws in a box of this size, and the box fills the canvas. */
-const SVG_BOX = 109;
+export const SVG_BOX = 109;
 const POINTS_A_CURVE = 8;
 
 export const POINTS_A_STROKE = 32;

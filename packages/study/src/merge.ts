@@ -1,7 +1,14 @@
 /** Which of two copies of a row to keep. Each rule gives back `ours` itself when nothing changes. */
 import { exposureKey } from './exposures';
-import type { ItemProgress, LearnerRows, Session } from './records';
+import type { ItemProgress, LearnerRows, RowKind, RowOf, Session } from './records';
 import { stampAfter } from './time';
+
+/** Two rows of a kind with the same key are copies of one row. */
+export const KEY_OF: { [Kind in RowKind]: (row: RowOf<Kind>) => string } = {
+  progress: row => row.item_id,
+  exposures: exposureKey,
+  sessions: row => row.id,
+};
 
 export function laterOf<Row extends { updated_at: string }>(ours: Row, theirs: Row): Row {
   return theirs.updated_at > ours.updated_at ? theirs : ours;
@@ -50,13 +57,10 @@ function changedBy<Row>(
 /** The rows to store so that `ours` takes in a history that it never met. */
 export function rowsToTakeIn(ours: LearnerRows, theirs: LearnerRows, now: number): LearnerRows {
   return {
-    progress: changedBy(
-      ours.progress,
-      theirs.progress,
-      row => row.item_id,
-      (own, other) => betterPractised(own, other, now),
+    progress: changedBy(ours.progress, theirs.progress, KEY_OF.progress, (own, other) =>
+      betterPractised(own, other, now),
     ),
-    exposures: changedBy(ours.exposures, theirs.exposures, exposureKey, laterOf),
-    sessions: changedBy(ours.sessions, theirs.sessions, row => row.id, fullerSession),
+    exposures: changedBy(ours.exposures, theirs.exposures, KEY_OF.exposures, laterOf),
+    sessions: changedBy(ours.sessions, theirs.sessions, KEY_OF.sessions, fullerSession),
   };
 }

@@ -87,5 +87,10 @@ export interface LearnerRows {
   sessions: Session[];
 }
 
+export type RowKind = keyof LearnerRows;
+export type RowOf<Kind extends RowKind> = LearnerRows[Kind][number];
+
+export const ROW_KINDS: readonly RowKind[] = ['progress', 'exposures', 'sessions'];
+
 /** Gives an item's progress, or nothing for an item never written. */
 export type ProgressOf = (itemId: string) => ItemProgress | undefined;

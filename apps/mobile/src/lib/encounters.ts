@@ -8,7 +8,7 @@ import {
   type Database,
   type Word,
 } from '@fudemichi/dictionary';
-import { hasJapanese, hasKanji } from '@fudemichi/japanese';
+import { hasJapanese, hasKanji, kanjiIn } from '@fudemichi/japanese';
 import type { Encounter } from '@fudemichi/study';
 
 /** What a learner could keep from the text that they typed or pasted. */
@@ -46,14 +46,14 @@ export function encountersOf(
   ];
 }
 
-async function kanjiIn(db: Database, text: string): Promise<Character[]> {
+async function writableKanjiIn(db: Database, text: string): Promise<Character[]> {
   return (await findCharacters(db, text)).filter(isWritableKanji);
 }
 
 type Found = Pick<Candidates, 'words' | 'asMet' | 'kanji' | 'suggestedIds'>;
 
 async function fromJapanese(db: Database, text: string): Promise<Found> {
-  const [chips, kanji] = await Promise.all([splitSentence(db, text), kanjiIn(db, text)]);
+  const [chips, kanji] = await Promise.all([splitSentence(db, text), writableKanjiIn(db, text)]);
   // A word of one kana is a particle, which nobody wants to practise as a word.
   const asMet = chips.flatMap(({ word }) =>
     word && (word.text.length > 1 || hasKanji(word.text)) ? word : [],
@@ -65,7 +65,7 @@ async function fromJapanese(db: Database, text: string): Promise<Found> {
   );
   const words = [...usual.values()].filter(item => item.kind === 'word');
   const wasSeen = (word: Word): boolean =>
-    hasKanji(word.text) && [...word.text].filter(hasKanji).every(literal => text.includes(literal));
+    hasKanji(word.text) && kanjiIn(word.text).every(literal => text.includes(literal));
   return {
     words,
     asMet,
@@ -90,7 +90,7 @@ export async function findCandidates(db: Database, typed: string): Promise<Candi
   const tooLong = typed.length > MAX_QUERY_LENGTH;
   const text = tooLong ? '' : typed.normalize('NFKC');
   const found = await (hasKanji(text) ? fromJapanese(db, text) : fromSearch(db, text));
-  const wordKanji = await kanjiIn(db, found.words.map(word => word.text).join(''));
+  const wordKanji = await writableKanjiIn(db, found.words.map(word => word.text).join(''));
   return { ...found, wordKanji, tooLong };
 }
 

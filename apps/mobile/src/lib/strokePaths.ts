@@ -1,7 +1,7 @@
-import type { Placement, Stroke } from '@fudemichi/handwriting';
+import { SVG_BOX, type Placement, type Stroke } from '@fudemichi/handwriting';
 
 /** The side of the box that the dictionary's stroke paths are drawn in. */
-export const BOX = 109;
+export const BOX = SVG_BOX;
 export const VIEW_BOX = `0 0 ${BOX} ${BOX}`;
 
 /** Several strokes as one path. Each starts from the origin, as it would alone. */

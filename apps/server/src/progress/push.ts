@@ -1,4 +1,5 @@
 import type { PushReply, PushRequest } from '@fudemichi/protocol';
+import { KEY_OF, type RowKind, type RowOf } from '@fudemichi/study';
 import type { Db } from '../database';
 import {
   mergeExposure,
@@ -7,8 +8,7 @@ import {
   type MergeRule,
   mergeSession,
 } from './merge';
-import { findRows, KEY_OF, type LockedRows, lockRows, saveRows } from './rows';
-import type { RowKind, RowOf } from './tables';
+import { findRows, type LockedRows, lockRows, saveRows } from './rows';
 
 interface Merged<Row> {
   /** What the server has yet to store. */

@@ -1,17 +1,8 @@
 import { FIRST_CURSOR, PAGE_ROWS } from '@fudemichi/protocol';
-import { exposureKey, type LearnerRows } from '@fudemichi/study';
+import { KEY_OF, type LearnerRows, ROW_KINDS, type RowKind, type RowOf } from '@fudemichi/study';
 import { sql } from 'kysely';
 import { lockAccount } from '../accounts/lock';
 import type { Db, DbTransaction } from '../database';
-import type { RowKind, RowOf } from './tables';
-
-const ROW_KINDS: RowKind[] = ['progress', 'exposures', 'sessions'];
-
-export const KEY_OF: { [Kind in RowKind]: (row: RowOf<Kind>) => string } = {
-  progress: row => row.item_id,
-  exposures: exposureKey,
-  sessions: row => row.id,
-};
 
 interface Changes extends LearnerRows {
   cursor: string;

@@ -1,8 +1,5 @@
-import type { LearnerRows } from '@fudemichi/study';
+import type { RowKind, RowOf } from '@fudemichi/study';
 import type { ColumnType, Migration } from 'kysely';
-
-export type RowKind = keyof LearnerRows;
-export type RowOf<Kind extends RowKind> = LearnerRows[Kind][number];
 
 export interface ProgressTables {
   /**

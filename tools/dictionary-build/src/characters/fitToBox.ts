@@ -1,7 +1,6 @@
-import { modelOf } from '@fudemichi/handwriting';
+import { modelOf, SVG_BOX } from '@fudemichi/handwriting';
 import svgpath from 'svgpath';
 
-const BOX = 109;
 /** About the share of the box that a whole kanji takes. */
 const FILLED = 0.78;
 /** A lone dot would otherwise become a long slash. */
@@ -19,9 +18,9 @@ export function fitToBox(strokes: readonly string[]): string[] {
 
   return strokes.map(stroke =>
     svgpath(stroke)
-      .translate(-across.middle * BOX, -down.middle * BOX)
+      .translate(-across.middle * SVG_BOX, -down.middle * SVG_BOX)
       .scale(scale)
-      .translate(BOX / 2, BOX / 2)
+      .translate(SVG_BOX / 2, SVG_BOX / 2)
       .round(2)
       .toString(),
   );

@@ -1,4 +1,4 @@
-import { exposureKey, type Exposure, type ItemProgress, type Session } from '@fudemichi/study';
+import { KEY_OF, type Exposure, type ItemProgress, type Session } from '@fudemichi/study';
 import type { Cabinet, Check } from './cabinet';
 import { Shelf } from './shelf';
 
@@ -41,8 +41,8 @@ const checkSession = having<Session>({ id: 'string', started_at: 'string', resul
 
 export function shelvesIn(cabinet: Cabinet): Shelves {
   return {
-    progress: new Shelf(cabinet, 'progress/', row => row.item_id, checkProgress),
-    exposures: new Shelf<Exposure>(cabinet, 'exposure/', exposureKey, checkExposure),
-    sessions: new Shelf(cabinet, 'session/', row => row.id, checkSession),
+    progress: new Shelf(cabinet, 'progress/', KEY_OF.progress, checkProgress),
+    exposures: new Shelf(cabinet, 'exposure/', KEY_OF.exposures, checkExposure),
+    sessions: new Shelf(cabinet, 'session/', KEY_OF.sessions, checkSession),
   };
 }

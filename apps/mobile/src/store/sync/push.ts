@@ -1,5 +1,5 @@
 import { capExposure, capProgress, PAGE_ROWS } from '@fudemichi/protocol';
-import { timestamp, type LearnerRows } from '@fudemichi/study';
+import { ROW_KINDS, timestamp, type LearnerRows } from '@fudemichi/study';
 import { pushPage } from '../../api/progress';
 import { inRowsOf } from '../../lib/lists';
 import { letScreensRun } from '../../lib/turnTaking';
@@ -9,8 +9,6 @@ import type { Shelf } from '../storage/shelf';
 import type { Shelves } from '../storage/shelves';
 import type { AppThunk } from '../store';
 import { requireSameSignIn } from './sameSignIn';
-
-const ROW_KINDS = ['progress', 'exposures', 'sessions'] as const;
 
 interface Mark {
   kind: keyof LearnerRows;
