@@ -3,10 +3,11 @@ import { readSettings } from './settings';
 
 async function main(): Promise<void> {
   const app = await startServer(readSettings(process.env));
-  // Closing waits for the requests under way. The process then ends, having nothing left to do.
+  // pg-boss can leave a timer running for good when it is stopped in the middle of a poll.
+  const stop = (): Promise<void> => app.close().then(() => process.exit());
   // A signal can come twice, because npm passes on the one that a terminal or systemd sent to both.
-  let closing: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (closing ??= app.close()));
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
 }
 
 main().catch((error: NodeJS.ErrnoException) => {

@@ -14,6 +14,7 @@ import { healthRoutes } from './health';
 import { progressRoutes } from './progress/routes';
 import { purchaseRoutes } from './purchases/routes';
 import type { Settings } from './settings';
+import { endConnectionsOnClose } from './shutdown';
 
 /** A route that takes more says so itself. */
 const BODY_LIMIT_BYTES = 64 * 1024;
@@ -45,9 +46,8 @@ function buildServer(dependencies: Dependencies): FastifyInstance {
   app.addHook('onSend', async (_request, reply) => {
     // A phone would otherwise keep a learner's rows in its HTTP cache, out of reach of a deletion.
     reply.header('cache-control', 'no-store');
-    // A connection kept alive after its last reply would hold up a shutdown for over a minute.
-    if (!app.server.listening) reply.header('connection', 'close');
   });
+  endConnectionsOnClose(app);
   app.addHook('onClose', () => closeDependencies(dependencies));
 
   app.register(healthRoutes, dependencies);

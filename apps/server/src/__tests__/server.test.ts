@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { connect } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { aProgressRow } from '../../test/rows';
 import { spawnServer } from '../../test/serverProcess';
@@ -98,6 +99,20 @@ describe('the production entry', () => {
 
     const [exitCode] = await ended;
     expect([reply.status, exitCode]).toEqual([200, 0]);
+  });
+
+  test('on SIGTERM, does not wait for a connection that has asked nothing', async () => {
+    const running = await spawnServer(server.environment);
+    const { hostname, port } = new URL(running.url);
+    const unused = connect(Number(port), hostname);
+    await once(unused, 'connect');
+
+    const reply = await pushInterrupted(running.url, async () => {
+      running.process.kill('SIGTERM');
+      await once(unused, 'close');
+    });
+
+    expect(reply.status).toBe(200);
   });
 
   test('fails one request, and carries on, when PostgreSQL drops its connection', async () => {
