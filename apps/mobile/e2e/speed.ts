@@ -1,7 +1,7 @@
 /** Times the screens for a learner of ten times the usual size, on a CPU slowed four times. */
 import { percentile } from '../../../bench/percentile';
 import { test } from './support/fixtures';
-import { draw, launch, openTab, press, searchFor, strokesOf } from './support/learner';
+import { draw, launch, openTab, press, searchFor, strokesOf, tap } from './support/learner';
 
 const CPU_SLOWDOWN = Number(process.env.CPU_SLOWDOWN ?? 4);
 const QUIET_MS = 400;
@@ -114,9 +114,7 @@ test('tabs and pages', async ({ page }) => {
     await time('Search', () => press(page, 'Search'));
     await timed(page, () => page.getByRole('textbox').fill(literal));
     await time('Kanji Page', () => press(page, new RegExp(`^${literal},`)));
-    await time('Word Page', () =>
-      page.getByTestId(/^w_/).filter({ visible: true }).first().click(),
-    );
+    await time('Word Page', () => tap(page.getByTestId(/^w_/).filter({ visible: true }).first()));
     for (let depth = 0; depth < 3; depth++) await leaveBy('Back');
   }
   for (const [name, each] of Object.entries(times)) report(name, each);

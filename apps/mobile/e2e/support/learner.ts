@@ -3,13 +3,13 @@ import { findCharacters } from '@fudemichi/dictionary';
 import { modelOf } from '@fudemichi/handwriting';
 import { openDictionary } from '@fudemichi/sqlite/node';
 
-export const press = (page, name, role = 'button') =>
-  page
-    .getByRole(role, { name, exact: typeof name === 'string' })
-    .first()
-    .click();
+/** A finger rests on the glass for a moment before it lifts. */
+export const tap = control => control.click({ delay: 80 });
 
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const press = (page, name, role = 'button') =>
+  tap(page.getByRole(role, { name, exact: typeof name === 'string' }).first());
+
+export const openTab = (page, name) => tap(page.getByRole('tab', { name }));
 
 /** Screens further down the stack stay in the page, hidden. */
 export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
