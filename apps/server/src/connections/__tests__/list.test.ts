@@ -51,6 +51,9 @@ test.each([
     '#separator:tab;;\n#deck column:1;;\n初級;学校;校舎\n中級;先生;教師',
   ],
   ['a kanji table’s headings', '漢字,音読み,訓読み,画数\n学校,,,18\n先生,,,11'],
+  ['headings of several words', '日付,新しい単語,読み仮名\n1/2,学校,がっこう\n1/3,先生,せんせい'],
+  ['an unusual heading beside a usual one', '覚える語,意味\n学校,school\n先生,teacher'],
+  ['a title and no header', '旅行で使う言葉,\n学校,school\n先生,teacher'],
   ['numbered rows', 'No.,単語\n1,学校\n2,先生'],
   ['a card’s sides as headings', '表面,裏面\n学校,school\n先生,teacher'],
   [
@@ -86,6 +89,8 @@ test.each([
   ['第一の課題\n先生', '第一の課題'],
   ['漢字,かんじ,Chinese character\n先生,せんせい,teacher', '漢字'],
   ['学校,\n先生,teacher', '学校'],
+  ['意味,いみ,meaning\n先生,せんせい,teacher', '意味'],
+  ['合言葉,あいことば,password\n先生,せんせい,teacher', '合言葉'],
 ])('the first word of %j is not taken for a heading', async (text, first) => {
   expect(await wordsIn(text)).toEqual([first, '先生']);
 });
@@ -108,8 +113,25 @@ test.each([
 test('a second column that may be words or definitions is left out with a notice', async () => {
   expect(await read('学校,校舎\n先生,教師')).toMatchObject({
     studied: [{ text: '学校' }, { text: '先生' }],
-    notice: expect.stringContaining('only the first'),
+    notice: expect.stringContaining('only the one that begins with 学校'),
   });
+});
+
+test('short texts after long ones may be notes on sentences, so a notice says which were read', async () => {
+  const { notice } = await read('駅まで歩いて十分かかります,時間\n昨日は友達と映画を見ました,過去');
+
+  expect(notice).toContain('only the one that begins with 時間');
+});
+
+test.each([
+  [',Word\n学校,校舎\n先生,教師', '校舎'],
+  ['word\nせんせい,老师\nでんしゃ,电车', 'せんせい'],
+  [
+    'Word,\n駅まで歩いて十分かかります,時間\n昨日は友達と映画を見ました,過去',
+    '駅まで歩いて十分かかります',
+  ],
+])('the heading that the notice asks for chooses the column of %j', async (text, first) => {
+  expect(await read(text)).toMatchObject({ studied: [{ text: first }, {}], notice: undefined });
 });
 
 test('a quoted cell may have an example and a comma on its second line', async () => {
@@ -125,6 +147,23 @@ test('two spellings on one line do not cut a list of one column in two', async (
 
 test('a word whose kanji cell is empty is taken in kana', async () => {
   expect(await wordsIn('Kana,Kanji\nがっこう,学校\nパン,')).toEqual(['学校', 'パン']);
+});
+
+const IN_KANA = ['パン', 'これ', 'それ', 'あれ', 'ここ', 'そこ'];
+
+test.each(['Kana,Kanji,Meaning', ''])(
+  'the few kanji of a list in kana are read under the header %j',
+  async header => {
+    const rows = [header, ...IN_KANA.map(word => `${word},,a meaning`), 'がっこう,学校,school'];
+
+    expect(await wordsIn(rows.join('\n'))).toEqual([...IN_KANA, '学校']);
+  },
+);
+
+test('a kanji among the meanings of a list in kana is not a spelling', async () => {
+  const rows = [...IN_KANA.map(word => `${word},a meaning`), 'きれい,pretty (not 嫌い)'];
+
+  expect(await wordsIn(rows.join('\n'))).toEqual([...IN_KANA, 'きれい']);
 });
 
 test('a row with no Japanese is counted', async () => {

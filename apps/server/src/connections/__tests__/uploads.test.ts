@@ -67,6 +67,12 @@ test('a list is not presented as seen lately', async () => {
   ]);
 });
 
+test('a file that the dictionary mostly lacks says what the cause may be', async () => {
+  const { connection } = await learner.upload('list', 'せんせい,老师\nパン,面包\nテレビ,电视');
+
+  expect(connection.notice).toContain('meanings in Chinese');
+});
+
 test('a second file adds to the first', async () => {
   await learner.upload('list', '犬');
   await learner.upload('list', '猫');

@@ -7,7 +7,8 @@ export interface Column {
   index: number;
   name: string;
   role: ColumnRole | undefined;
-  isEmpty: boolean;
+  /** How many of its cells hold anything. */
+  filled: number;
   hasCloze: boolean;
   /** The Japanese of each cell that has any. */
   texts: string[];
@@ -43,7 +44,7 @@ export function columnsOf(names: string[], rows: string[][]): Column[] {
       index,
       name: names[index]?.trim() ?? '',
       role: roleOf(names[index]),
-      isEmpty: cells.length === 0,
+      filled: cells.length,
       hasCloze: share(cells, cell => CLOZE.test(cell)) > 0.5,
       texts: words.map(ofCell => ofCell.join('')).filter(Boolean),
       words: words.flat(),

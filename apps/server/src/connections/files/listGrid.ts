@@ -37,7 +37,7 @@ function isGridOfWords(columns: Column[]): boolean {
 }
 
 export function oneEntryToARow({ names, rows }: List): List {
-  const columns = columnsOf(names, rows).filter(({ name, isEmpty }) => name || !isEmpty);
+  const columns = columnsOf(names, rows).filter(({ name, filled }) => name || filled > 0);
   if (isGridOfWords(columns)) return { names: [], rows: rows.flat().map(cell => [cell]) };
 
   const onlyLine = names.length === 0 && rows.length === 1 ? rows[0].filter(Boolean) : [];

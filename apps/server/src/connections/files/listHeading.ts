@@ -1,7 +1,7 @@
 /** Tells a list's words from its titles and its column headings. */
-import { hasJapanese } from '@fudemichi/japanese';
+import { hasJapanese, hasKanji } from '@fudemichi/japanese';
 import { japaneseLine, japaneseRuns } from './cellLine';
-import { roleOf } from './columnNames';
+import { isChosenByLearner, roleOf } from './columnNames';
 import { share } from './columns';
 
 type Row = string[];
@@ -20,6 +20,7 @@ const TITLES = [
   /(jlpt|\bn[1-5]|(lesson|chapter) ?\d+|第.{1,3}課) ?の?(単語|語彙|漢字|言葉|.{1,3}詞)/i,
   /..の(単語帳?|語彙)$/,
 ];
+const ABOUT_WORDS = /^(?=.{6}).*(単語|語彙|言葉|ことば|表現|漢字|日本語)/;
 const HEADING_OF_ONE_COLUMN = /^(単語|語彙)$/;
 
 function filled(row: Row): string[] {
@@ -51,19 +52,39 @@ function isTitle(row: Row): boolean {
   return japaneseRuns(text).length <= MAX_TITLE_WORDS && TITLES.some(title => title.test(text));
 }
 
+/** In `覚える語,意味` only 意味 is a name that we know, but it stands over a column with no kanji. */
+function namesAColumnOf(below: Row[], row: Row): boolean {
+  const namesItsColumn = (cell: string, index: number): boolean =>
+    hasKanji(cell) &&
+    (roleOf(cell) === 'aside' || roleOf(cell) === 'reading') &&
+    !below.some(entry => hasKanji(entry[index] ?? ''));
+  return row.filter(hasKanji).length > 1 && below.some(isWide) && row.some(namesItsColumn);
+}
+
+/** 旅行で使う言葉 could be an entry, but not where it alone has nothing beside it. */
+function opensWithTitle([first, ...below]: Row[]): boolean {
+  const standsAlone = below.length > 1 && below.every(isWide) && !isWide(first);
+  return standsAlone && ABOUT_WORDS.test(filled(first)[0]);
+}
+
 function headingLength(rows: Row[]): number {
   const top = rows.slice(0, MAX_HEADING_ROWS);
   const firstFullEntry = top.findIndex(row => isWide(row) && !isHeader(row));
+  if (firstFullEntry >= 0 && namesAColumnOf(rows.slice(firstFullEntry + 1), top[firstFullEntry])) {
+    return firstFullEntry + 1;
+  }
   const header = top.slice(0, Math.max(0, firstFullEntry)).map(isWide).lastIndexOf(true);
   // Whatever stands above a table's header is a title, even if it reads like a word.
   if (header >= 0) return header + 1;
+  if (opensWithTitle(rows)) return 1;
   const firstEntry = top.findIndex(row => !isHeader(row));
   return firstEntry >= 0 ? firstEntry : top.length;
 }
 
 export function splitHeading(lines: Row[]): List {
   const rows = lines.filter(row => filled(row).length > 0 && !isTitle(row));
-  const names = rows.splice(0, headingLength(rows)).filter(isWide).at(-1) ?? [];
+  const heading = rows.splice(0, headingLength(rows));
+  const names = heading.filter(row => isWide(row) || row.some(isChosenByLearner)).at(-1) ?? [];
   // Each section may repeat the header.
   return { names, rows: rows.filter(row => row.join() !== names.join()) };
 }

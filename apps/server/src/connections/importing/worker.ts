@@ -18,6 +18,9 @@ export interface Refusal {
   refusal: string;
 }
 
+const MOSTLY_UNKNOWN =
+  'Most of what was read is not in the dictionary, so it may be names, or meanings in Chinese. If your words are in another column or field, name it “Word” and import the file again.';
+
 let dictionary: Database | undefined;
 
 export async function match(report: Report): Promise<Matched> {
@@ -31,9 +34,10 @@ export async function read({ tool, path, now }: FileTask): Promise<Matched | Ref
     if (!report?.studied.length)
       return { refusal: 'This file has no Japanese words or kanji to import.' };
     const matched = await match(report);
-    return matched.sightings.length > 0
-      ? matched
-      : { refusal: 'None of the Japanese in this file is in the dictionary.' };
+    if (matched.sightings.length === 0)
+      return { refusal: 'None of the Japanese in this file is in the dictionary.' };
+    const unknown = matched.skipped - report.unfamiliar;
+    return unknown > report.studied.length / 2 ? { ...matched, notice: MOSTLY_UNKNOWN } : matched;
   } catch (error) {
     if (error instanceof UnreadableFile) return { refusal: error.message };
     throw error;
