@@ -1,14 +1,20 @@
 import { type PullReply, pushRequestSchema, sinceQuerySchema } from '@fudemichi/protocol';
-import { timestamp } from '@fudemichi/study';
+import { DAY_MS, timestamp } from '@fudemichi/study';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Dependencies } from '../dependencies';
+import { enforceLimit } from '../limits/rateLimit';
 import { acceptPush } from './push';
 import { readChanges } from './rows';
 
 /** A full page of the largest rows, sessions of 30 words, takes about half of this. */
 const PUSH_LIMIT_BYTES = 8 * 1024 * 1024;
 
-export const progressRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, { db, now }) => {
+/** A day of hard study takes a few hundred, and a first sync of 20,000 items about 35. */
+const PUSHES_PER_ACCOUNT = { name: 'pushes per account', max: 5000, windowMs: DAY_MS };
+
+export const progressRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, dependencies) => {
+  const { db, now } = dependencies;
+
   app.get(
     '/progress',
     { schema: { querystring: sinceQuerySchema } },
@@ -21,6 +27,9 @@ export const progressRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, {
   app.put(
     '/progress',
     { schema: { body: pushRequestSchema }, bodyLimit: PUSH_LIMIT_BYTES },
-    ({ accountId, body }) => acceptPush(db, accountId, body, now()),
+    async ({ accountId, body }) => {
+      await enforceLimit(dependencies, PUSHES_PER_ACCOUNT, accountId);
+      return acceptPush(db, accountId, body, now());
+    },
   );
 };

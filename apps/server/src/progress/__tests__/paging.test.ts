@@ -135,6 +135,17 @@ describe('a bad request', () => {
     expect([reply.statusCode, reply.json().code]).toEqual([413, 'too_large']);
   });
 
+  test('past the 5,000 of a day is told to wait, and stores nothing', async () => {
+    await server.db.deleteFrom('rate_counts').execute();
+    await push({});
+    await server.db.updateTable('rate_counts').set({ count: 5000 }).execute();
+
+    const reply = await user.send('PUT', '/progress', { progress: [aProgressRow()] });
+
+    expect([reply.statusCode, reply.json().code]).toEqual([429, 'too_many_requests']);
+    expect(await pull()).toMatchObject(NO_ROWS);
+  });
+
   test.each(['-1', 'abc', TUESDAY, '9'.repeat(30)])('with the cursor %s is a 400', async since => {
     expect((await user.send('GET', `/progress?since=${since}`)).statusCode).toBe(400);
   });
