@@ -4,8 +4,6 @@ import { characterId } from '@fudemichi/study';
 import { useDeferredValue, useMemo } from 'react';
 import { useDrawingIndex, useFirstItems } from './dictionaryReads';
 
-const MOST_CANDIDATES = 12;
-
 /** The characters that the ink could be. They are looked for after the ink is drawn, not before. */
 export function useDrawnCandidates(ink: Stroke[]): Character[] {
   const { data: index } = useDrawingIndex();
@@ -14,6 +12,6 @@ export function useDrawnCandidates(ink: Stroke[]): Character[] {
     () => (index && drawn.length > 0 ? recognise(index, drawn) : []),
     [index, drawn],
   );
-  const { data: items = [] } = useFirstItems(literals.map(characterId), MOST_CANDIDATES);
+  const { data: items = [] } = useFirstItems(literals.map(characterId), literals.length);
   return items.filter(item => item.kind === 'char');
 }
