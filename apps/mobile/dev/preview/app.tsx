@@ -1,4 +1,5 @@
 /** The app's entry in a browser. `?learner=sample` or `?learner=large` opens it with practice done. */
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/App';
 import type { Services } from '../../src/device/services';
 import { installLearner } from '../learners/install';
@@ -20,6 +21,9 @@ async function deviceOf(learner: string | null): Promise<Services> {
   }
   return device;
 }
+
+// As on a phone, a tab that is out of view is not painted.
+enableScreens();
 
 const learner = new URLSearchParams(location.search).get('learner');
 // A reload goes on from what is stored, as a relaunch does.
