@@ -18,9 +18,9 @@ export function SettingsScreen(): ReactNode {
         <ReminderSection />
         <AppearanceSection />
         <AccountSection />
+        <PurchaseSection />
+        <DataSection />
         <BelowTheFold>
-          <PurchaseSection />
-          <DataSection />
           <AboutSection />
         </BelowTheFold>
       </Scroll>
