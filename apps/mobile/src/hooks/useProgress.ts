@@ -1,4 +1,4 @@
-import { fadingIds, strengthAt, type ProgressOf } from '@fudemichi/study';
+import { completionOf, fadingIds, strengthAt, type ProgressOf } from '@fudemichi/study';
 import { lruMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { SHORTLIST } from '../lib/firstItems';
@@ -8,6 +8,11 @@ import { useNow } from './useNow';
 
 export function useProgressOf(): ProgressOf {
   return useSelectorWhileInView(selectProgressOf);
+}
+
+/** Renders again only when the figure changes, which most answers leave as it is. */
+export function usePercentComplete(itemIds: readonly string[]): number {
+  return useSelectorWhileInView(state => completionOf(itemIds, selectProgressOf(state)).percent);
 }
 
 export function useStrengthOf(): (itemId: string) => number | null {

@@ -1,8 +1,8 @@
 import type { Path } from '@fudemichi/dictionary';
-import { completionOf, literalOf } from '@fudemichi/study';
+import { literalOf } from '@fudemichi/study';
 import type { ReactNode } from 'react';
 import { useCharacters } from '../../hooks/dictionaryReads';
-import { useProgressOf } from '../../hooks/useProgress';
+import { usePercentComplete } from '../../hooks/useProgress';
 import { groupedBy } from '../../lib/lists';
 import { counted } from '../../lib/wording';
 import { Glyph, type Shape } from '../drawing/Glyph';
@@ -24,7 +24,7 @@ interface RowProps {
 
 function PathRow({ path, first = { literal: '', strokes: [] }, onPress }: RowProps): ReactNode {
   const itemIds = path.units.flatMap(unit => unit.itemIds);
-  const { percent } = completionOf(itemIds, useProgressOf());
+  const percent = usePercentComplete(itemIds);
   return (
     <Row
       leading={<Glyph shape={first} />}

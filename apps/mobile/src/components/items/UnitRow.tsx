@@ -1,9 +1,8 @@
 import type { PathUnit } from '@fudemichi/dictionary';
-import { completionOf } from '@fudemichi/study';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useProgressOf } from '../../hooks/useProgress';
+import { usePercentComplete } from '../../hooks/useProgress';
 import { ChevronRightIcon, CircleCheckIcon } from '../icons';
 import { Pictogram } from '../Pictogram';
 import { Row } from '../Row';
@@ -12,7 +11,7 @@ import { GlyphLine } from './GlyphLine';
 
 export function UnitRow({ unit }: { unit: PathUnit }): ReactNode {
   const navigation = useNavigation();
-  const { percent } = completionOf(unit.itemIds, useProgressOf());
+  const percent = usePercentComplete(unit.itemIds);
   const standing = (
     <View className="flex-row items-center gap-3">
       {percent > 0 && percent < 100 && <Text tone="soft-ink">{percent}%</Text>}

@@ -1,5 +1,4 @@
 import type { Path } from '@fudemichi/dictionary';
-import { completionOf } from '@fudemichi/study';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { CircleCheckIcon } from '../../../components/icons';
@@ -7,14 +6,14 @@ import { UnitRow } from '../../../components/items/UnitRow';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { usePathPlace } from '../../../hooks/usePathPlace';
-import { useProgressOf } from '../../../hooks/useProgress';
+import { usePercentComplete } from '../../../hooks/useProgress';
 
 const UNITS_SHOWN = 3;
 
 export function PathSection({ paths }: { paths: Path[] }): ReactNode {
   const navigation = useNavigation();
   const { path, unit } = usePathPlace(paths);
-  const isComplete = completionOf(unit.itemIds, useProgressOf()).percent === 100;
+  const isComplete = usePercentComplete(unit.itemIds) === 100;
   const start = path.units.indexOf(unit);
   return (
     <Section
