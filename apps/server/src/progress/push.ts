@@ -1,6 +1,7 @@
 import type { PushReply, PushRequest } from '@fudemichi/protocol';
-import { KEY_OF, type RowKind, type RowOf } from '@fudemichi/study';
-import type { Db } from '../database';
+import { DAY_MS, KEY_OF, type RowKind, type RowOf } from '@fudemichi/study';
+import type { Dependencies } from '../dependencies';
+import { enforceLimit } from '../limits/rateLimit';
 import {
   mergeExposure,
   mergeFirstProgress,
@@ -9,6 +10,11 @@ import {
   mergeSession,
 } from './merge';
 import { findRows, type LockedRows, lockRows, saveRows } from './rows';
+
+/** A million rows a day. They are counted by the thousand, so that a small sync pays nothing. */
+const THOUSANDS_PER_ACCOUNT = { name: 'rows per account', max: 1000, windowMs: DAY_MS };
+
+const thousandsIn = (cursor: string): number => Math.floor(Number(cursor) / 1000);
 
 interface Merged<Row> {
   /** What the server has yet to store. */
@@ -38,12 +44,12 @@ async function mergeRows<Kind extends RowKind>(
 
 /** Merges one page from a device into the account: all of it, or none. */
 export function acceptPush(
-  db: Db,
+  dependencies: Dependencies,
   accountId: string,
   sent: PushRequest,
-  now: number,
 ): Promise<PushReply> {
-  return db.transaction().execute(async trx => {
+  const now = dependencies.now();
+  return dependencies.db.transaction().execute(async trx => {
     const locked = await lockRows(trx, accountId);
     const progressRule = sent.first_sync ? mergeFirstProgress : mergeProgress;
     const progress = await mergeRows(locked, 'progress', sent.progress, progressRule, now);
@@ -54,6 +60,9 @@ export function acceptPush(
       exposures: exposures.changed,
       sessions: sessions.changed,
     });
+    if (thousandsIn(cursorAfter) > thousandsIn(locked.cursor)) {
+      await enforceLimit({ ...dependencies, db: trx }, THOUSANDS_PER_ACCOUNT, accountId);
+    }
     return {
       corrections: {
         progress: progress.corrections,

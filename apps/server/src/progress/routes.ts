@@ -1,16 +1,12 @@
 import { type PullReply, pushRequestSchema, sinceQuerySchema } from '@fudemichi/protocol';
-import { DAY_MS, timestamp } from '@fudemichi/study';
+import { timestamp } from '@fudemichi/study';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Dependencies } from '../dependencies';
-import { enforceLimit } from '../limits/rateLimit';
 import { acceptPush } from './push';
 import { readChanges } from './rows';
 
 /** A full page of the largest rows, sessions of 30 words, takes about half of this. */
 const PUSH_LIMIT_BYTES = 8 * 1024 * 1024;
-
-/** A day of hard study takes a few hundred, and a first sync of 20,000 items about 35. */
-const PUSHES_PER_ACCOUNT = { name: 'pushes per account', max: 5000, windowMs: DAY_MS };
 
 export const progressRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, dependencies) => {
   const { db, now } = dependencies;
@@ -27,9 +23,6 @@ export const progressRoutes: FastifyPluginAsyncZod<Dependencies> = async (app, d
   app.put(
     '/progress',
     { schema: { body: pushRequestSchema }, bodyLimit: PUSH_LIMIT_BYTES },
-    async ({ accountId, body }) => {
-      await enforceLimit(dependencies, PUSHES_PER_ACCOUNT, accountId);
-      return acceptPush(db, accountId, body, now());
-    },
+    ({ accountId, body }) => acceptPush(dependencies, accountId, body),
   );
 };

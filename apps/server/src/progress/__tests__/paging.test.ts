@@ -135,15 +135,16 @@ describe('a bad request', () => {
     expect([reply.statusCode, reply.json().code]).toEqual([413, 'too_large']);
   });
 
-  test('past the 5,000 of a day is told to wait, and stores nothing', async () => {
+  test('past the million rows of a day is told to wait, and stores nothing', async () => {
     await server.db.deleteFrom('rate_counts').execute();
-    await push({});
-    await server.db.updateTable('rate_counts').set({ count: 5000 }).execute();
+    const { cursor } = await push({ since: '0', progress: manyProgressRows(1000) });
+    await server.db.updateTable('rate_counts').set({ count: 1000 }).execute();
 
-    const reply = await user.send('PUT', '/progress', { progress: [aProgressRow()] });
+    const sessions = Array.from({ length: 1000 }, () => aSession());
+    const reply = await user.send('PUT', '/progress', { sessions });
 
     expect([reply.statusCode, reply.json().code]).toEqual([429, 'too_many_requests']);
-    expect(await pull()).toMatchObject(NO_ROWS);
+    expect(await pull(cursor)).toMatchObject(NO_ROWS);
   });
 
   test.each(['-1', 'abc', TUESDAY, '9'.repeat(30)])('with the cursor %s is a 400', async since => {
