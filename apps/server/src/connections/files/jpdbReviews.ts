@@ -2,6 +2,7 @@
 import { DAY_MS } from '@fudemichi/study';
 import { z } from 'zod';
 import { isRecent, type Report, type Standing, type Term } from '../studied';
+import { orUnfamiliar } from '../unfamiliar';
 import { MATURE_DAYS } from './ankiCard';
 import { checkEntryCount, readText, UnreadableFile } from './fileContents';
 
@@ -14,7 +15,7 @@ const cardSchema = z.union([
   z.object({ vid: z.int(), spelling: z.string(), reading: z.string(), reviews }),
   z.object({ character: z.string(), reviews }),
 ]);
-const cardsSchema = z.array(cardSchema.nullable().catch(null)).optional();
+const cardsSchema = z.array(orUnfamiliar(cardSchema)).optional();
 const exportSchema = z
   .object({
     cards_vocabulary_jp_en: cardsSchema,

@@ -2,6 +2,7 @@
 import { MINUTE_MS } from '@fudemichi/study';
 import { z } from 'zod';
 import { isRecent, latest, type Standing, type Studied, type Term } from '../studied';
+import { orUnfamiliar } from '../unfamiliar';
 import { isoTimeSchema, type ProviderClient } from './providerClient';
 import type { StudyTool, SyncReport } from './studyTool';
 
@@ -12,9 +13,8 @@ const LEVELS = ['beginner', 'adept', 'seasoned', 'expert', 'master'] as const;
 const idSchema = z.union([z.string(), z.number()]).transform(String);
 const relationships = z.object({ reviewable: z.object({ data: z.object({ id: idSchema }) }) });
 
-/** A row of a shape that we do not know is null. */
 function rowsOf<Row>(row: z.ZodType<Row>): z.ZodType<(Row | null)[]> {
-  return z.array(row.nullable().catch(null));
+  return z.array(orUnfamiliar(row));
 }
 
 const userSchema = z.object({ user: z.object({ data: z.object({}) }) });

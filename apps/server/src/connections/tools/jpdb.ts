@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@fudemichi/study';
 import { z } from 'zod';
 import { readJpdbReviews } from '../files/jpdbReviews';
 import { isRecent, type Standing, type Studied } from '../studied';
+import { orUnfamiliar } from '../unfamiliar';
 import type { ProviderClient } from './providerClient';
 import type { StudyTool, SyncReport } from './studyTool';
 
@@ -33,7 +34,7 @@ const cardSchema = z.tuple([
   z.array(z.string()).nullable(),
   z.number().nullable(),
 ]);
-const lookupSchema = z.object({ vocabulary_info: z.array(cardSchema.nullable().catch(null)) });
+const lookupSchema = z.object({ vocabulary_info: z.array(orUnfamiliar(cardSchema)) });
 const decksSchema = z.object({ decks: z.array(z.tuple([z.int()])) });
 const deckSchema = z.object({ vocabulary: z.array(z.tuple([z.int(), z.int()])) });
 

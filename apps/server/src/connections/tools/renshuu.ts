@@ -5,6 +5,7 @@
 import { HOUR_MS } from '@fudemichi/study';
 import { z } from 'zod';
 import { earliest, isRecent, latest, type Studied, type Term } from '../studied';
+import { orUnfamiliar } from '../unfamiliar';
 import { ProviderError, type ProviderClient } from './providerClient';
 import type { StudyTool, SyncReport } from './studyTool';
 
@@ -40,7 +41,7 @@ const rowSchema = z.object({
     .catch({ correct_count: 0, missed_count: 0, mastery_avg_perc: 0, study_vectors: {} }),
 });
 const pageSchema = z.object({
-  contents: z.object({ total_pg: numberSchema, terms: z.array(rowSchema.nullable().catch(null)) }),
+  contents: z.object({ total_pg: numberSchema, terms: z.array(orUnfamiliar(rowSchema)) }),
 });
 
 type TermType = (typeof TYPES)[number];

@@ -2,6 +2,7 @@
 import { MINUTE_MS } from '@fudemichi/study';
 import { z } from 'zod';
 import { isRecent, type Standing, type Studied, type Term } from '../studied';
+import { orUnfamiliar } from '../unfamiliar';
 import { isoTimeSchema, ProviderError, type ProviderClient } from './providerClient';
 import type { StudyTool, SyncReport } from './studyTool';
 
@@ -72,7 +73,7 @@ async function catchUp<Row>(
       z.object({
         id: z.int(),
         data_updated_at: isoTimeSchema,
-        data: collection.row.nullable().catch(null),
+        data: orUnfamiliar(collection.row),
       }),
     ),
   });
