@@ -1,6 +1,6 @@
 /** Progress and exposures, which screens read. Past sessions stay on their shelf. */
 import {
-  exposureKey,
+  KEY_OF,
   type Exposure,
   type ItemProgress,
   type LearnerRows,
@@ -28,8 +28,8 @@ export function learnerReducer(state = NEW_LEARNER, action: UnknownAction): Lear
   if (!rowsStored.match(action)) return state;
   const { progress = [], exposures = [] } = action.payload;
   return {
-    progress: withRows(state.progress, progress, row => row.item_id),
-    exposures: withRows(state.exposures, exposures, exposureKey),
+    progress: withRows(state.progress, progress, KEY_OF.progress),
+    exposures: withRows(state.exposures, exposures, KEY_OF.exposures),
   };
 }
 
