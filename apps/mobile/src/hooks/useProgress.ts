@@ -1,5 +1,5 @@
 import { completionOf, fadingIds, strengthAt, type ProgressOf } from '@fudemichi/study';
-import { lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { SHORTLIST } from '../lib/firstItems';
 import { selectAllProgress, selectProgressOf } from '../store/learner';
@@ -12,7 +12,11 @@ export function useProgressOf(): ProgressOf {
 
 /** Renders again only when the figure changes, which most answers leave as it is. */
 export function usePercentComplete(itemIds: readonly string[]): number {
-  return useSelectorWhileInView(state => completionOf(itemIds, selectProgressOf(state)).percent);
+  const selectPercent = useMemo(
+    () => createSelector(selectProgressOf, progressOf => completionOf(itemIds, progressOf).percent),
+    [itemIds],
+  );
+  return useSelectorWhileInView(selectPercent);
 }
 
 export function useStrengthOf(): (itemId: string) => number | null {
